@@ -1,0 +1,32 @@
+const ES_MODULES = ['birpc', 'lodash-es', 'nanoid'];
+
+const project = (displayName, settings) => ({
+  displayName,
+  transform: {'\\.m?js$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
+  ...settings,
+});
+
+const inBrowser = {
+  globalSetup: './test/e2e/support/start_preview.js',
+  globalTeardown: './test/e2e/support/stop_preview.js',
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    project('unit', {
+      testMatch: ['<rootDir>/test/**/*.test.js'],
+      testPathIgnorePatterns: ['/test/(e2e|corpus|webkit)/'],
+      globalSetup: './test/support/build_generated.js',
+    }),
+    project('e2e', {
+      testMatch: ['<rootDir>/test/e2e/**/*.test.js'],
+      ...inBrowser,
+    }),
+    project('corpus', {
+      testMatch: ['<rootDir>/test/corpus/**/*.test.js'],
+      ...inBrowser,
+    }),
+  ],
+};
