@@ -1,0 +1,12 @@
+import {marks} from './schema';
+
+export const runPropsOf = markSet =>
+  marks.run.isInSet(markSet)?.attrs.props ?? '';
+
+/** The mark set with other run props. Text with nothing to carry has no run mark. */
+export function withRunProps(markSet, props) {
+  const attributes = marks.run.isInSet(markSet)?.attrs.attributes ?? '';
+  return props || attributes
+    ? marks.run.create({props, attributes}).addToSet(markSet)
+    : marks.run.removeFromSet(markSet);
+}

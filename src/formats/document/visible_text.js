@@ -1,0 +1,44 @@
+import {readProps} from '../docx/props';
+import {isOn} from '../xml/query';
+import {isChip, shownContent} from './chips';
+import {runPropsOf} from './runs';
+
+const isHidden = node => isOn(readProps(runPropsOf(node.marks))['w:vanish']);
+
+const ATOM_TEXT = {tab: '\t', break: '\n'};
+
+const fragmentText = fragment =>
+  fragment.content
+    .map(visibleText)
+    .join(fragment.firstChild?.isBlock ? '\n' : '');
+
+/** What a reader sees of any node: chips' text too, but nothing hidden or deleted. */
+export function visibleText(node) {
+  if (isHidden(node) || node.attrs.kind === 'deletion') {
+    return '';
+  }
+  if (isChip(node)) {
+    return fragmentText(shownContent(node));
+  }
+  return (
+    node.text ??
+    node.attrs.character ??
+    ATOM_TEXT[node.type.name] ??
+    fragmentText(node.content)
+  );
+}
+
+/**
+ * Where each child of a paragraph lies in its visible text (`start`, `end`) and in
+ * its content (`offset`).
+ */
+export function textPieces(paragraph) {
+  const pieces = [];
+  let start = 0;
+  paragraph.forEach((node, offset) => {
+    const end = start + visibleText(node).length;
+    pieces.push({node, offset, start, end});
+    start = end;
+  });
+  return pieces;
+}
