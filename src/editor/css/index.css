@@ -1,0 +1,2 @@
+@import 'prosemirror-view/style/prosemirror.css';
+@import './page.css';

@@ -1,0 +1,3 @@
+const {buildPage} = require('../../scripts/build_page');
+
+module.exports = async () => buildPage();
