@@ -1,0 +1,19 @@
+import {createRoot} from 'react-dom/client';
+import {AppRegistry} from 'react-native';
+import {name} from '../../app.json';
+import {createApp} from '../../src';
+import {followBrowserBack} from './back_button';
+import {device} from './device';
+import {Panel} from './panel';
+
+const {App, navigator} = createApp({device});
+
+// `?unframed` fills any window with the app, to see it as on a tablet or on its side.
+document.body.classList.toggle(
+  'unframed',
+  location.search.includes('unframed'),
+);
+followBrowserBack(navigator.ref);
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {rootTag: document.getElementById('phone')});
+createRoot(document.getElementById('panel')).render(<Panel />);

@@ -1,0 +1,41 @@
+import {useImperativeHandle, useLayoutEffect, useMemo, useRef} from 'react';
+
+// What the phone's WebView provides. It comes before the page's policy, which would bar it.
+const HOST_SCRIPT =
+  '<script>ReactNativeWebView = {postMessage: message => parent.postMessage(message, "*")}</script>';
+
+const FRAME_STYLE = {flex: 1, minHeight: 0, width: '100%', border: 0};
+
+// On a phone, a tap on a button does not take the focus from the WebView.
+document.addEventListener('mousedown', event => {
+  if (event.target.closest('#phone button')) {
+    event.preventDefault();
+  }
+});
+
+export function PageView({ref, html, onMessage}) {
+  const frame = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    postMessage: message =>
+      frame.current.contentWindow.postMessage(message, '*'),
+  }));
+  useLayoutEffect(() => {
+    const receive = ({source, data}) =>
+      source === frame.current.contentWindow && onMessage(data);
+    window.addEventListener('message', receive);
+    return () => window.removeEventListener('message', receive);
+  }, [onMessage]);
+
+  return (
+    <iframe
+      ref={frame}
+      title="Document"
+      srcDoc={useMemo(
+        () => html.replace('<head>', `<head>${HOST_SCRIPT}`),
+        [html],
+      )}
+      style={FRAME_STYLE}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import {useIsFocused} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from '../../stores/context';
+import {COLUMN, SPACE} from '../../theme';
+import RecentCell from '../cells/recent_cell';
+import EmptyState from '../feedback/empty_state';
+import Label from '../text/label';
+
+// A covered list has no height, and would take that as room for every row.
+const ROWS_WHILE_COVERED = 12;
+
+const renderRecent = ({item}) => <RecentCell recent={item} />;
+
+export default observer(function RecentsList({header}) {
+  const {recents, is_loaded} = useStore();
+  const rows = recents.documents.slice(
+    0,
+    useIsFocused() ? undefined : ROWS_WHILE_COVERED,
+  );
+  return (
+    <View style={styles.column}>
+      <FlashList
+        data={rows}
+        renderItem={renderRecent}
+        keyExtractor={recent => recent.id}
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            {header}
+            <Label type="heading" role="heading" style={styles.heading}>
+              Recent
+            </Label>
+          </>
+        }
+        ListEmptyComponent={
+          is_loaded ? (
+            <EmptyState
+              icon="document"
+              title="No documents yet"
+              message="Open a Word file, or send one here from mail or chat. Your files stay on this device."
+            />
+          ) : null
+        }
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: {...COLUMN, flex: 1},
+  content: {paddingHorizontal: SPACE.large, paddingVertical: SPACE.small},
+  heading: {marginTop: SPACE.huge, marginBottom: SPACE.medium},
+});

@@ -1,0 +1,18 @@
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../theme';
+
+/** Children side by side. With `wrap`, those that do not fit go to the next line. */
+export default function Row({wrap, spread, style, ...props}) {
+  return (
+    <View
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.small},
+  wrap: {flexWrap: 'wrap'},
+  spread: {justifyContent: 'space-between'},
+});

@@ -1,0 +1,1 @@
+// Every bottom sheet is registered here, and shown by its name.

@@ -1,0 +1,26 @@
+import {useMemo} from 'react';
+import {WebView} from 'react-native-webview';
+
+// An address outside the whitelist would open in the browser unasked, so all are
+// let through to the handler, which refuses them.
+const EVERY_ORIGIN = ['*'];
+const isOwnPage = ({url}) => url === 'about:blank';
+
+export function PageView({html, onMessage, ...props}) {
+  return (
+    <WebView
+      {...props}
+      source={useMemo(() => ({html}), [html])}
+      onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}
+      originWhitelist={EVERY_ORIGIN}
+      onShouldStartLoadWithRequest={isOwnPage}
+      setSupportMultipleWindows={false}
+      setBuiltInZoomControls={false}
+      textZoom={100}
+      allowsLinkPreview={false}
+      automaticallyAdjustContentInsets={false}
+      hideKeyboardAccessoryView
+      keyboardDisplayRequiresUserAction={false}
+    />
+  );
+}

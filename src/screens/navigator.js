@@ -1,0 +1,24 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+
+/** How stores move between screens. What they ask before the first screen is up waits. */
+export function createNavigator() {
+  const ref = createNavigationContainerRef();
+  let waiting = null;
+
+  function show(name, params) {
+    if (ref.isReady()) {
+      const pop = ref.getRootState().routes.some(route => route.name === name);
+      ref.navigate(name, params, {pop});
+    } else {
+      waiting = () => show(name, params);
+    }
+  }
+
+  return {
+    ref,
+    onReady: () => waiting?.(),
+    show,
+    showEditor: () => show('Editor'),
+    showHome: () => show('Home'),
+  };
+}

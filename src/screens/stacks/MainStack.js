@@ -1,0 +1,37 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import BackButton from '../../components/header/back_button';
+import DocumentTitle from '../../components/header/document_title';
+import DocumentMenu from '../../components/menu/document_menu';
+import {TYPE} from '../../theme';
+import Editor from '../editor/Editor';
+import Home from '../home/Home';
+
+const Stack = createNativeStackNavigator();
+
+const EVERY_SCREEN = {
+  headerShadowVisible: false,
+  headerBackVisible: false,
+  headerLeft: () => <BackButton />,
+  headerTitleStyle: TYPE.heading,
+};
+
+const HOME = {
+  title: 'Deckle',
+  headerLeft: undefined,
+  headerTitleStyle: TYPE.title,
+};
+
+const EDITOR = {
+  headerShadowVisible: true,
+  headerTitle: () => <DocumentTitle />,
+  headerRight: () => <DocumentMenu />,
+};
+
+export default function MainStack() {
+  return (
+    <Stack.Navigator screenOptions={EVERY_SCREEN}>
+      <Stack.Screen name="Home" component={Home} options={HOME} />
+      <Stack.Screen name="Editor" component={Editor} options={EDITOR} />
+    </Stack.Navigator>
+  );
+}

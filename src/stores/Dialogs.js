@@ -1,0 +1,30 @@
+import {store} from './store';
+
+/** Questions for the user, shown one at a time. */
+export default store('Dialogs')
+  .volatile(() => ({waiting: [], open_sheets: 0}))
+  .views(self => ({
+    get current() {
+      return self.waiting[0];
+    },
+  }))
+  .actions(self => ({
+    /**
+     * Takes `{title, message, choices: [{label, value, kind}]}`, where `kind` is a Button's.
+     * Resolves to the chosen value, or to undefined if the dialog is dismissed.
+     */
+    ask: question =>
+      new Promise(resolve => {
+        self.waiting = [...self.waiting, {...question, resolve}];
+      }),
+
+    /** A sheet covers the whole app, so while one is open it shows the question itself. */
+    countSheet(change) {
+      self.open_sheets += change;
+    },
+
+    answer(value) {
+      self.current?.resolve(value);
+      self.waiting = self.waiting.slice(1);
+    },
+  }));

@@ -1,0 +1,40 @@
+import mapValues from 'lodash-es/mapValues';
+import {flow, types} from 'mobx-state-tree';
+import Banner from './Banner';
+import Dialogs from './Dialogs';
+import Editor from './Editor';
+import Links from './Links';
+import Opening from './Opening';
+import Page from './Page';
+import Recents from './Recents';
+import Saving from './Saving';
+
+const STORES = {
+  banner: Banner,
+  dialogs: Dialogs,
+  editor: Editor,
+  links: Links,
+  opening: Opening,
+  page: Page,
+  recents: Recents,
+  saving: Saving,
+};
+
+export default types
+  .model(
+    'Root',
+    mapValues(STORES, type => types.optional(type, {})),
+  )
+  .volatile(() => ({is_loaded: false}))
+  .actions(self => {
+    const inEveryStore = action =>
+      Promise.all(Object.keys(STORES).map(name => self[name][action]?.()));
+    return {
+      /** Each store may `load` its records, and then `start` once all are loaded. */
+      start: flow(function* () {
+        yield inEveryStore('load');
+        self.is_loaded = true;
+        yield inEveryStore('start');
+      }),
+    };
+  });

@@ -1,0 +1,33 @@
+export const LIGHT = {
+  accent: '#0F766E',
+  accentSoft: '#DDF1EE',
+  onAccent: '#FFFFFF',
+  ground: '#FFFFFF',
+  card: '#F2F5F5',
+  raised: '#FFFFFF',
+  line: '#DCE3E2',
+  text: '#14201F',
+  quiet: '#566563',
+  danger: '#B42318',
+  dangerSoft: '#FDECEA',
+  warning: '#7A4B00',
+  warningSoft: '#FFF3D6',
+  scrim: 'rgba(10, 18, 20, 0.5)',
+};
+
+export const DARK = {
+  accent: '#5EEAD4',
+  accentSoft: '#193B3D',
+  onAccent: '#0B2422',
+  ground: '#151C22',
+  card: '#212B33',
+  raised: '#1A232A',
+  line: '#33414B',
+  text: '#EEF3F3',
+  quiet: '#9DABB0',
+  danger: '#FFA199',
+  dangerSoft: '#45221F',
+  warning: '#FBD38D',
+  warningSoft: '#3D3016',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
