@@ -37,6 +37,7 @@ function buildPage({minify = true} = {}) {
     entryPoints: ['src/editor/index.js'],
     outdir: 'generated',
     target: ['chrome100', 'safari15.5'],
+    loader: {'.woff2': 'dataurl'},
     legalComments: 'none',
     bundle: true,
     metafile: true,
