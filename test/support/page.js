@@ -1,0 +1,52 @@
+import {createCalls} from '../../src/editor/calls';
+import {statusReporter} from '../../src/editor/plugins/status';
+import {createState} from '../../src/editor/state';
+import {Transfers} from '../../src/editor/transfers';
+import {guard} from '../../src/editor/transforms/guard';
+import {createRpc} from '../../src/utils/rpc';
+
+/** What calls and plugins use of an EditorView, with no DOM. */
+class HeadlessView {
+  dom = {blur() {}};
+
+  constructor(state) {
+    this.state = state;
+    this.pluginViews = state.plugins.map(({spec}) => spec.view?.(this));
+  }
+
+  dispatch = tr => {
+    const before = this.state;
+    this.state = before.apply(guard(before, tr));
+    this.pluginViews.forEach(view => view?.update?.(this, before));
+  };
+
+  focus() {}
+
+  destroy() {
+    this.pluginViews.forEach(view => view?.destroy?.());
+  }
+}
+
+/**
+ * Connects the Page store to the page's real calls, over the real bridge, with nothing drawn.
+ * `calls` replaces those that need a DOM. Gives the page's session.
+ */
+export function connectPage(page, calls) {
+  const session = {
+    transfers: new Transfers(),
+    emit: (event, payload) => app.$callEvent('emit', event, payload),
+    show(file) {
+      session.view?.destroy();
+      session.file = file;
+      session.view = new HeadlessView(
+        createState(file, [statusReporter(session)]),
+      );
+    },
+  };
+  const app = createRpc(
+    {...createCalls(session), ...calls},
+    {post: page.receive, on: page.connect},
+  );
+  session.emit('ready');
+  return session;
+}
