@@ -5,7 +5,9 @@ const FOLDER = 'disk://';
 
 export const documents = {
   async pick() {
-    const file = await chooseFile('.docx');
+    const file = await chooseFile(
+      '.docx,.doc,.txt,.md,.markdown,application/octet-stream',
+    );
     if (!file) {
       return null;
     }
@@ -22,6 +24,8 @@ export const documents = {
     await documents.overwrite(FOLDER + name, path);
     return {uri: FOLDER + name, name};
   },
+
+  share: async path => download(await disk.read(path), path.split('/').at(-1)),
 
   copyIn: async (uri, path) => disk.write(path, await disk.read(uri)),
 

@@ -1,9 +1,12 @@
 import {createBirpc} from 'birpc';
 
-const withErrors = (_, value) =>
-  value instanceof Error
-    ? {name: value.name, message: value.message, code: value.code}
-    : value;
+function withErrors(_, value) {
+  if (!(value instanceof Error)) {
+    return value;
+  }
+  const {name, message, code, title} = value;
+  return {name, message, code, title};
+}
 
 /** One end of the bridge between the app and the editor page, over a channel of strings. */
 export const createRpc = (calls, channel) =>
