@@ -8,6 +8,7 @@ import Opening from './Opening';
 import Page from './Page';
 import Recents from './Recents';
 import Saving from './Saving';
+import Settings from './Settings';
 
 const STORES = {
   banner: Banner,
@@ -18,6 +19,7 @@ const STORES = {
   page: Page,
   recents: Recents,
   saving: Saving,
+  settings: Settings,
 };
 
 export default types
