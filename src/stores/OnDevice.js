@@ -1,0 +1,19 @@
+import {store} from './store';
+
+/** Brief, Ask and Fix with no network. The answers have the shapes of the AI service's. */
+export default store('OnDevice').actions(self => {
+  async function answer(action, ...args) {
+    const {page} = self.root;
+    if (!(await page.call('hasAssistant'))) {
+      const {script} = await import('../../generated/assistant_worker.json');
+      await page.call('startAssistant', script);
+    }
+    return page.call('askAssistant', action, ...args);
+  }
+
+  return {
+    brief: () => answer('brief'),
+    ask: question => answer('ask', question),
+    fix: () => answer('fix'),
+  };
+});
