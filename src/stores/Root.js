@@ -9,6 +9,7 @@ import Page from './Page';
 import Recents from './Recents';
 import Saving from './Saving';
 import Settings from './Settings';
+import Sharing from './Sharing';
 
 const STORES = {
   banner: Banner,
@@ -20,6 +21,7 @@ const STORES = {
   recents: Recents,
   saving: Saving,
   settings: Settings,
+  sharing: Sharing,
 };
 
 export default types

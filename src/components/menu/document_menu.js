@@ -5,13 +5,14 @@ import {TARGET} from '../../theme';
 import Icon from '../icon';
 
 export default observer(function DocumentMenu() {
-  const {editor, saving} = useStore();
+  const {editor, saving, sharing} = useStore();
   const {Menu} = useDevice();
   const sections = [
     [
       {title: 'Save', onPress: saving.save},
       {title: 'Save as', onPress: saving.saveAs},
     ],
+    [{title: 'Share', onPress: sharing.shareDocument}],
   ];
   return (
     editor.is_open && (
