@@ -1,4 +1,4 @@
-const ES_MODULES = ['birpc', 'lodash-es', 'nanoid'];
+const ES_MODULES = ['birpc', 'lodash-es', 'nanoid', 'stemmer'];
 
 const project = (displayName, settings) => ({
   displayName,
