@@ -1,6 +1,10 @@
 import JSZip from 'jszip';
+import {FileError} from '../file_error';
+import {MAX_PART_MB, MAX_PARTS, MAX_UNPACKED_MB, MB} from '../limits';
+import {countEntries} from './zip_directory';
 
 const STORED = '\x00\x00';
+const XML_PART = /\.(xml|rels)$/i;
 
 // Part names ignore case, and some producers write them with backslashes.
 const keyOf = name =>
@@ -14,12 +18,57 @@ async function load(bytes) {
   return {zip, entryNamed: name => entries.get(keyOf(name))};
 }
 
+function claimedSize(entry) {
+  const size = entry._data.uncompressedSize ?? 0;
+  // JSZip reads 2 GB and more as a negative number.
+  if (size < 0 || size > MAX_PART_MB * MB) {
+    throw new FileError('part-too-large');
+  }
+  return size;
+}
+
+/** Keeps no more than an entry claims to hold. Any more is only counted, to name the fault. */
+function unpack(entry) {
+  const bytes = new Uint8Array(claimedSize(entry));
+  const stream = entry.internalStream('uint8array');
+  let size = 0;
+  return new Promise((resolve, reject) => {
+    stream.on('data', chunk => {
+      size += chunk.length;
+      if (size <= bytes.length) {
+        bytes.set(chunk, size - chunk.length);
+      } else if (size > MAX_PART_MB * MB) {
+        stream.pause();
+        reject(new FileError('part-too-large'));
+      }
+    });
+    stream.on('error', reject);
+    stream.on('end', () => resolve(bytes));
+    stream.resume();
+  });
+}
+
 // `ignoreBOM` keeps a part's BOM in its text, so that it is written back.
 const decoder = new TextDecoder('utf-8', {fatal: true, ignoreBOM: true});
 
 export async function openZip(bytes) {
-  const {entryNamed} = await load(bytes);
-  const readBytes = name => entryNamed(name).async('uint8array');
+  if (countEntries(bytes) > MAX_PARTS) {
+    throw new FileError('too-many-parts');
+  }
+  const {zip, entryNamed} = await load(bytes);
+  const counted = new Set();
+  let total = 0;
+  function withinLimits(entry) {
+    total += counted.has(entry) ? 0 : claimedSize(entry);
+    counted.add(entry);
+    if (total > MAX_UNPACKED_MB * MB) {
+      throw new FileError('parts-too-large');
+    }
+    return entry;
+  }
+  zip.file(XML_PART).forEach(withinLimits);
+
+  const readBytes = async name => unpack(withinLimits(entryNamed(name)));
   return {
     has: name => Boolean(entryNamed(name)),
     readBytes,
@@ -27,7 +76,27 @@ export async function openZip(bytes) {
   };
 }
 
-/** The zip again with `parts` (name to text or bytes) put in. Nothing else is recompressed. */
+function isSame(bytes, others) {
+  let index = 0;
+  while (index < bytes.length && bytes[index] === others[index]) {
+    index++;
+  }
+  return index === bytes.length && index === others.length;
+}
+
+async function checkHolds(zipped, parts) {
+  const {entryNamed} = await load(zipped);
+  for (const [name, meant] of parts) {
+    if (!isSame(await unpack(entryNamed(name)), meant)) {
+      throw new Error(`${name} did not unzip to what was written.`);
+    }
+  }
+}
+
+/**
+ * The zip again with `parts` (name to text or bytes) put in, and read back to check them.
+ * Nothing else is recompressed.
+ */
 export async function rezip(bytes, parts) {
   const {zip, entryNamed} = await load(bytes);
   // JSZip reuses an entry's compressed bytes only when asked for the method it has.
@@ -35,17 +104,17 @@ export async function rezip(bytes, parts) {
     const method = entry._data.compression?.magic ?? STORED;
     entry.options.compression = method === STORED ? 'STORE' : 'DEFLATE';
   });
+  const written = new Map();
   for (const [name, content] of parts) {
     const isText = typeof content === 'string';
-    zip.file(
-      entryNamed(name)?.name ?? name,
-      isText ? new TextEncoder().encode(content) : content,
-      {
-        createFolders: false,
-        compression: isText ? 'DEFLATE' : 'STORE',
-        compressionOptions: {level: 1},
-      },
-    );
+    written.set(name, isText ? new TextEncoder().encode(content) : content);
+    zip.file(entryNamed(name)?.name ?? name, written.get(name), {
+      createFolders: false,
+      compression: isText ? 'DEFLATE' : 'STORE',
+      compressionOptions: {level: 1},
+    });
   }
-  return zip.generateAsync({type: 'uint8array'});
+  const zipped = await zip.generateAsync({type: 'uint8array'});
+  await checkHolds(zipped, written);
+  return zipped;
 }

@@ -1,4 +1,6 @@
 import {SaxesParser} from 'saxes';
+import {FileError} from '../file_error';
+import {MAX_DEPTH} from '../limits';
 import {USUAL_PREFIXES} from './namespaces';
 
 /** Adds an element's declarations to the prefixes that need renaming, if any do. */
@@ -44,6 +46,9 @@ export function parseXml(source, take) {
   let current = {children: [], text: '', renames: null};
   let declaresNamespace = false;
 
+  parser.on('doctype', () => {
+    throw new FileError('doctype');
+  });
   parser.on('attribute', ({name}) => {
     declaresNamespace ||= name.startsWith('xmlns');
   });
@@ -53,7 +58,9 @@ export function parseXml(source, take) {
       : current.renames;
     const {position} = parser;
     declaresNamespace = false;
-    ancestors.push(current);
+    if (ancestors.push(current) > MAX_DEPTH) {
+      throw new FileError('too-deep');
+    }
     current = {
       name: renames ? rename(name, renames) : name,
       attrs: renames ? renameAttributes(attributes, renames) : attributes,
