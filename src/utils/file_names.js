@@ -12,6 +12,18 @@ export const withoutExtension = name => name.replace(EXTENSION, '');
 export const withExtension = (name, extension) =>
   `${withoutExtension(name)}.${extension}`;
 
+// Extensions that say nothing of a file whose bytes turned out to be something else.
+const MISLEADING = /\.(docx?|txt|bin|zip)$/i;
+
+const TEXT_EXTENSION = /\.(?!(docx?|bin)$)[a-z][a-z\d]*$/i;
+const FITTING = {docx: /\.do[ct][xm]$/i, doc: /\.do[ct]$/i};
+
+/** A name by which other apps will know a file's real format. */
+export const nameForFormat = (name, format) =>
+  (FITTING[format] ?? TEXT_EXTENSION).test(name)
+    ? name
+    : `${name.replace(MISLEADING, '')}.${format}`;
+
 const utf8Size = character =>
   1 +
   [0x7f, 0x7ff, 0xffff].filter(top => character.codePointAt(0) > top).length;
