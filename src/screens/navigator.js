@@ -20,5 +20,12 @@ export function createNavigator() {
     show,
     showEditor: () => show('Editor'),
     showHome: () => show('Home'),
+    /** Goes back to the screen that the Editor was opened from. */
+    leaveEditor() {
+      waiting = null;
+      if (ref.isReady() && ref.getCurrentRoute().name === 'Editor') {
+        ref.goBack();
+      }
+    },
   };
 }

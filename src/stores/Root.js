@@ -7,9 +7,11 @@ import Links from './Links';
 import Opening from './Opening';
 import Page from './Page';
 import Recents from './Recents';
+import Recovery from './Recovery';
 import Saving from './Saving';
 import Settings from './Settings';
 import Sharing from './Sharing';
+import Writing from './Writing';
 
 const STORES = {
   banner: Banner,
@@ -19,9 +21,11 @@ const STORES = {
   opening: Opening,
   page: Page,
   recents: Recents,
+  recovery: Recovery,
   saving: Saving,
   settings: Settings,
   sharing: Sharing,
+  writing: Writing,
 };
 
 export default types

@@ -7,9 +7,9 @@ import Screen from '../../components/layout/screen';
 import {useStore} from '../../stores/context';
 
 export default observer(function Editor({navigation}) {
-  const {editor} = useStore();
+  const {editor, saving} = useStore();
 
-  usePreventRemove(editor.is_dirty, async ({data}) => {
+  usePreventRemove(editor.is_dirty || saving.is_saving, async ({data}) => {
     if (await editor.confirmLeave()) {
       navigation.dispatch(data.action);
     }
