@@ -9,10 +9,10 @@ const LEAST_CONFIDENCE = 40;
 
 const workerFor = memoize(script => startTesseract(LANGUAGES[script]));
 
-const toLine = ({text, bbox, baseline, rowAttributes}) => ({
+const toLine = ({text, baseline, rowAttributes}) => ({
   text,
-  left: bbox.x0,
-  right: bbox.x1,
+  left: baseline.x0,
+  right: baseline.x1,
   top: baseline.y0 - rowAttributes.rowHeight,
   bottom: baseline.y0,
 });

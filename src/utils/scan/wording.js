@@ -1,12 +1,20 @@
-const LIST_MARKER =
-  /^([•●○◦▪■·*–-]|\(?([\d०-९]{1,2}|[a-z]|[ivx]{2,4})[.)]|\(?[A-Zक-ह]\))\s/;
+const LIST_MARKERS = [
+  /^[•●○◦▪■·*–-]\s/,
+  // 1. and (a) and iv)
+  /^\(?([\d०-९]{1,2}|[a-z]|[ivx]{2,4})[.)]\s/,
+  // A capital before a full stop is more often an initial.
+  /^\(?[A-Zक-ह]\)\s/,
+  // Clause 2.1, but not 2.1 million.
+  /^\d{1,2}(\.\d{1,2})+\.?\s+[\p{Lu}“"]/u,
+];
 const SENTENCE_END = /[.!?:।॥]["'”’)]*$/;
 const LOWER_CASE_START = /^\p{Ll}/u;
 // Words that have a hyphen after them wherever they stand.
 const COMPOUND_START =
   /^(e|self|well|non|half|(twen|thir|for|fif|six|seven|eigh|nine)ty)-$/i;
 
-export const startsListItem = text => LIST_MARKER.test(text);
+export const startsListItem = text =>
+  LIST_MARKERS.some(marker => marker.test(text));
 export const endsSentence = text => SENTENCE_END.test(text);
 export const wordsOf = text => text.split(/\s+/);
 export const endsInHyphen = text => /[^\s/-]-$/.test(text);

@@ -59,6 +59,11 @@ test.each([
     '',
     'I write to give notice that I will leave the flat in May.',
   ],
+  [
+    'a contract',
+    '1.5 Rent is due on the fifth.',
+    '1.6 Water is included in it.',
+  ],
   ['a shopping list', 'brown bread', 'milk', 'eggs'],
   [
     'a list',
