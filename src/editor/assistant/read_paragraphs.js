@@ -1,0 +1,40 @@
+import {paragraphsIn} from '../../formats/document/walk';
+import {fileOf} from '../plugins/opened_file';
+import {readable} from './readable';
+
+/** A selection that only reaches a paragraph's edge has none of that paragraph. */
+const selectedParagraphs = ({doc, selection: {from, to}}) =>
+  paragraphsIn(doc, from, to).filter(
+    ({node, pos}) => to > pos + 1 && from < pos + node.nodeSize - 1,
+  );
+
+const HALF_A_CHARACTER = /[\uD800-\uDBFF]$/;
+
+/** The first `limit` characters of the body's visible text, as paragraphs of `{id, text}`. */
+export function readParagraphs(state, {limit, onlySelected, onlyEditable}) {
+  const isSelected = onlySelected && !state.selection.empty;
+  const found = isSelected
+    ? selectedParagraphs(state)
+    : paragraphsIn(state.doc);
+  const paragraphs = [];
+  let room = limit;
+  for (const {node} of found) {
+    const {id, text, isEditable} = readable(node, fileOf(state));
+    if (!text.trim() || (onlyEditable && !isEditable)) {
+      continue;
+    }
+    if (text.length > room) {
+      const start = text.slice(0, room).replace(HALF_A_CHARACTER, '');
+      // Half a paragraph will do to read, but not to rewrite or correct.
+      const rest = start && !onlyEditable ? [{id, text: start}] : [];
+      return {paragraphs: [...paragraphs, ...rest], isPartial: true};
+    }
+    paragraphs.push({id, text});
+    room -= text.length;
+  }
+  return {paragraphs, isPartial: false};
+}
+
+/** A document's paragraphs, as `{node, pos}` by id. */
+export const paragraphsById = doc =>
+  new Map(paragraphsIn(doc).map(found => [found.node.attrs.id, found]));
