@@ -8,5 +8,9 @@ module.exports = api =>
       }
     : {
         presets: ['module:@react-native/babel-preset'],
-        plugins: ['react-native-worklets/plugin'],
+        plugins: [
+          // zod uses `export * as`, which React Native's preset does not compile.
+          '@babel/plugin-transform-export-namespace-from',
+          'react-native-worklets/plugin',
+        ],
       };

@@ -1,5 +1,7 @@
 import {defineConfig} from 'vite';
 import {editorPage} from './dev/vite/editor_page.mjs';
+import {forwarding} from './dev/vite/forwarding.mjs';
+import {licences} from './dev/vite/licences.mjs';
 import {compileApp, compileLibraries} from './dev/vite/worklets.mjs';
 
 // Libraries ship `.web.js` files of their own. Deckle has none.
@@ -15,6 +17,8 @@ export default defineConfig(({mode}) => {
     define: {__DEV__: String(!isOptimised), global: 'globalThis'},
     plugins: [
       editorPage({minify: isOptimised}),
+      licences(),
+      forwarding(),
       compileApp(),
       compileLibraries(),
     ],

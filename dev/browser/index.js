@@ -5,8 +5,9 @@ import {createApp} from '../../src';
 import {followBrowserBack} from './back_button';
 import {device} from './device';
 import {Panel} from './panel';
+import {services} from './services';
 
-const {App, navigator} = createApp({device});
+const {App, navigator} = createApp({device, ...services});
 
 // `?unframed` fills any window with the app, to see it as on a tablet or on its side.
 document.body.classList.toggle(

@@ -15,4 +15,22 @@ export default store('Settings', {
   update(changes) {
     Object.assign(self, changes);
   },
+
+  async clearRecents() {
+    const {aiRequests, dialogs, recents} = self.root;
+    const isSure = await dialogs.ask({
+      title: 'Clear recents?',
+      message:
+        'This empties the list and forgets past AI answers. Your own files stay where they are.',
+      choices: [
+        {label: 'Clear', value: true, kind: 'danger'},
+        {label: 'Cancel', kind: 'plain'},
+      ],
+    });
+    if (isSure) {
+      aiRequests.clear();
+      await recents.clear();
+      self.env.device.toast('Recents cleared');
+    }
+  },
 }));

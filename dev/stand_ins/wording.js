@@ -1,0 +1,81 @@
+/** What the stand-in assistant swaps for what, in each tone. */
+export const SWAPS = {
+  formal: {
+    "can't": 'cannot',
+    "don't": 'do not',
+    "won't": 'will not',
+    "I'm": 'I am',
+    "it's": 'it is',
+    'a lot of': 'considerable',
+    buy: 'purchase',
+    get: 'obtain',
+    give: 'provide',
+    help: 'assist',
+    must: 'shall',
+    need: 'require',
+    start: 'commence',
+    tell: 'inform',
+    thanks: 'thank you',
+  },
+  friendly: {
+    dear: 'hello',
+    cannot: 'can’t',
+    'do not': 'don’t',
+    'I am': 'I’m',
+    inform: 'tell',
+    shall: 'will',
+    sincerely: 'warmly',
+    'thank you': 'thanks',
+  },
+  concise: {
+    'at this point in time': 'now',
+    'due to the fact that': 'because',
+    'in order to': 'to',
+    'in the event that': 'if',
+    'is able to': 'can',
+    'prior to': 'before',
+    'with regard to': 'about',
+  },
+  persuasive: {
+    could: 'can',
+    good: 'excellent',
+    'I think': 'I am confident',
+    might: 'will',
+    useful: 'essential',
+  },
+  simple: {
+    additional: 'more',
+    approximately: 'about',
+    assist: 'help',
+    commence: 'start',
+    provide: 'give',
+    purchase: 'buy',
+    require: 'need',
+    shall: 'must',
+    terminate: 'end',
+  },
+};
+
+/** How it opens a sentence in which it has nothing to swap. */
+export const OPENINGS = {
+  formal: 'Please note: ',
+  friendly: 'Just so you know: ',
+  concise: 'In short: ',
+  persuasive: 'Above all: ',
+  simple: 'Put simply: ',
+};
+
+export const MISTAKES = {
+  accomodate: 'accommodate',
+  adress: 'address',
+  alot: 'a lot',
+  beleive: 'believe',
+  definately: 'definitely',
+  occured: 'occurred',
+  recieve: 'receive',
+  recieved: 'received',
+  seperate: 'separate',
+  teh: 'the',
+  untill: 'until',
+  wich: 'which',
+};

@@ -1,0 +1,40 @@
+import {observer} from 'mobx-react';
+import {useStore} from '../../stores/context';
+import {TARGET, themedStyles} from '../../theme';
+import IconButton from '../controls/icon_button';
+import TextField from '../controls/text_field';
+import Row from '../layout/row';
+import {TABS} from './tabs';
+
+export default observer(function QuestionField({style}) {
+  const {assistant} = useStore();
+  const styles = useStyles();
+  const send = () => assistant.run();
+  return (
+    <Row style={style}>
+      <TextField
+        bare
+        label="Question"
+        placeholder={assistant.latest ? 'Ask something more' : 'Ask a question'}
+        enterKeyHint="send"
+        value={assistant.question}
+        onChangeText={question => assistant.update({question})}
+        onSubmitEditing={send}
+        style={styles.field}
+      />
+      <IconButton
+        icon="send"
+        label={TABS.ask.run}
+        color="onAccent"
+        disabled={assistant.is_busy || !assistant.question.trim()}
+        onPress={send}
+        style={styles.send}
+      />
+    </Row>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  field: {flex: 1},
+  send: {borderRadius: TARGET / 2, backgroundColor: colors.accent},
+}));

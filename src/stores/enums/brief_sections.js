@@ -1,0 +1,6 @@
+export const BRIEF_SECTIONS = {
+  keyPoints: 'Key points',
+  actionItems: 'Action items',
+  dates: 'Dates',
+  amounts: 'Amounts',
+};

@@ -1,0 +1,5 @@
+export const REPORT_REASONS = {
+  wrong: 'Wrong',
+  harmful: 'Harmful',
+  other: 'Other',
+};

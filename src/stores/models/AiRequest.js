@@ -1,0 +1,52 @@
+import {flow, types} from 'mobx-state-tree';
+import {newId} from '../../utils/ids';
+import {AI_ACTIONS} from '../enums/ai_actions';
+
+export default types
+  .model('AiRequest', {
+    id: types.optional(types.identifier, () => newId()),
+    // Empty for Describe, which comes before its document.
+    documentId: '',
+    action: types.enumeration(Object.keys(AI_ACTIONS)),
+    createdAt: types.optional(types.Date, () => Date.now()),
+    usedCloud: types.boolean,
+    status: types.optional(
+      types.enumeration(['pending', 'done', 'failed', 'cancelled']),
+      'pending',
+    ),
+    responseJson: types.frozen(null),
+  })
+  .volatile(() => ({controller: null, progress: null, error: null}))
+  .views(self => ({
+    get is_pending() {
+      return self.status === 'pending';
+    },
+  }))
+  .actions(self => ({
+    /** Awaits `work({requestId, signal, onProgress})`, whose outcome a cancel makes void. */
+    run: flow(function* (work) {
+      self.controller = new AbortController();
+      const outcome = yield work({
+        requestId: self.id,
+        signal: self.controller.signal,
+        onProgress: self.setProgress,
+      }).then(
+        responseJson => ({status: 'done', responseJson}),
+        ({message}) => ({status: 'failed', error: message}),
+      );
+      if (self.is_pending) {
+        Object.assign(self, outcome);
+      }
+    }),
+
+    setProgress(progress) {
+      self.progress = progress;
+    },
+
+    cancel() {
+      if (self.is_pending) {
+        self.status = 'cancelled';
+        self.controller?.abort();
+      }
+    },
+  }));
