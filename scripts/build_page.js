@@ -2,18 +2,23 @@ const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const {buildSync} = require('esbuild');
+const {spellingData} = require('./spelling_data');
 
 const ROOT = path.resolve(__dirname, '..');
-const OUTPUT = path.join(ROOT, 'generated/editor_page.json');
+const GENERATED = path.join(ROOT, 'generated');
 
 const sha256 = (text, encoding) =>
   createHash('sha256').update(text).digest(encoding);
 
-/** The page runs its one script and can reach nothing: no network, no files, no frames. */
+/**
+ * The page runs its one script and can reach nothing: no network, no files, no frames.
+ * A worker that it starts from a blob is held to the same policy.
+ */
 const policyFor = script =>
   [
     "default-src 'none'",
     `script-src 'sha256-${sha256(script, 'base64')}'`,
+    'worker-src blob:',
     "style-src 'unsafe-inline'",
     'img-src data: blob:',
     'font-src data:',
@@ -27,15 +32,16 @@ const pageHtml = (script, css) => `<!doctype html><html lang="en"><head>
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1, user-scalable=no">
 <title>Document</title><style>${css}</style></head><body><script>${script}</script></body></html>`;
 
-/**
- * Bundles src/editor into the one HTML string that the WebView loads, with a hash that
- * names the build. Gives the paths of its sources.
- */
-function buildPage({minify = true} = {}) {
+function writeGenerated(name, value) {
+  fs.mkdirSync(GENERATED, {recursive: true});
+  fs.writeFileSync(path.join(GENERATED, name), JSON.stringify(value));
+}
+
+function bundle(entry, minify) {
   const {outputFiles, metafile} = buildSync({
     absWorkingDir: ROOT,
-    entryPoints: ['src/editor/index.js'],
-    outdir: 'generated',
+    entryPoints: [entry],
+    outdir: GENERATED,
     target: ['chrome100', 'safari15.5'],
     loader: {'.woff2': 'dataurl'},
     legalComments: 'none',
@@ -45,14 +51,35 @@ function buildPage({minify = true} = {}) {
     minify,
   });
   const output = extension =>
-    outputFiles.find(file => file.path.endsWith(extension)).text;
-  const html = pageHtml(output('.js'), output('.css'));
-  fs.mkdirSync(path.dirname(OUTPUT), {recursive: true});
-  fs.writeFileSync(
-    OUTPUT,
-    JSON.stringify({build: sha256(html, 'hex').slice(0, 16), html}),
-  );
-  return Object.keys(metafile.inputs).map(input => path.join(ROOT, input));
+    outputFiles.find(file => file.path.endsWith(extension))?.text;
+  return {
+    script: output('.js'),
+    css: output('.css'),
+    sources: Object.keys(metafile.inputs).map(input => path.join(ROOT, input)),
+  };
 }
+
+/** The one HTML string that the WebView loads, with a hash that names the build. */
+function buildEditor(minify) {
+  const {script, css, sources} = bundle('src/editor/index.js', minify);
+  const html = pageHtml(script, css);
+  const build = sha256(html, 'hex').slice(0, 16);
+  writeGenerated('editor_page.json', {build, html});
+  return sources;
+}
+
+/** The on-device assistant's worker, kept apart so that opening a file never loads it. */
+function buildAssistant(minify) {
+  writeGenerated('spelling.json', spellingData());
+  const {script, sources} = bundle('src/editor/on_device/worker.js', minify);
+  writeGenerated('assistant_worker.json', {script});
+  return sources;
+}
+
+/** Bundles src/editor into generated/, and gives the paths of its sources. */
+const buildPage = ({minify = true} = {}) => [
+  ...buildEditor(minify),
+  ...buildAssistant(minify),
+];
 
 module.exports = {buildPage};

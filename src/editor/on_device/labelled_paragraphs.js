@@ -1,0 +1,37 @@
+import {nodes} from '../../formats/document/schema';
+import {visibleText} from '../../formats/document/visible_text';
+import {paragraphsIn} from '../../formats/document/walk';
+
+const LONGEST_LABEL = 80;
+
+function labelIn(cell) {
+  const text = cell.content.size <= LONGEST_LABEL ? visibleText(cell) : '';
+  return /\p{L}/u.test(text) ? text.trim().replace(/:$/, '') : '';
+}
+
+/** What a table calls a cell: the first words of its row, and the head of its column. */
+function cellLabel($pos) {
+  if ($pos.parent.type !== nodes.cell) {
+    return '';
+  }
+  const row = $pos.node(-1);
+  const column = $pos.index(-1);
+  const head = $pos.node(-2).firstChild;
+  const isUnderHead =
+    row !== head && row.childCount > 2 && row.childCount === head.childCount;
+  return [
+    row.children.slice(0, Math.min(column, 2)).map(labelIn).find(Boolean),
+    isUnderHead && labelIn(head.child(column)),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** All that the worker sees of a document: `{id, text, label, isListItem}` for each paragraph. */
+export const labelledParagraphs = (doc, {styles}) =>
+  paragraphsIn(doc).map(({node, pos}) => ({
+    id: node.attrs.id,
+    text: visibleText(node),
+    label: cellLabel(doc.resolve(pos)),
+    isListItem: 'w:numPr' in styles.paragraph(node.attrs.props),
+  }));

@@ -1,0 +1,52 @@
+import {anyOf, pattern, spansOf} from './patterns';
+
+const BREAK = /[.!?।]["'’”)\]]?\s+(?![\s\p{Ll}])|[。\n]/gu;
+
+const ABBREVIATION = pattern('i')`^[\d.]+$ | (?:^|[\s(.])${anyOf(`
+  [a-z] mr mrs ms dr prof sr jr st smt shri rs re no nos pvt ltd inc co corp
+  vs viz approx art sec para fig vol col pp jan feb mar apr jun jul aug sept? oct nov dec
+`)}\.$`;
+
+const LONGEST_HEADING = 70;
+
+/** The sentences of a text, as `{text, start}`. "Rs. 500" and "Dr. Rao" stay whole. */
+export function splitSentences(text) {
+  const ends = spansOf(text, BREAK)
+    .filter(
+      ({start}) =>
+        !ABBREVIATION.test(text.slice(Math.max(0, start - 8), start + 1)),
+    )
+    .map(({end}) => end);
+  return [0, ...ends]
+    .map((start, index) => {
+      const piece = text.slice(start, ends[index]);
+      return {text: piece.trim(), start: start + piece.search(/\S/)};
+    })
+    .filter(sentence => sentence.text);
+}
+
+// Judged by its look, since plain text has no styles and many Word files use none.
+const looksLikeHeading = ({text, label, isListItem}) =>
+  !label &&
+  !isListItem &&
+  text.length <= LONGEST_HEADING &&
+  /\p{L}/u.test(text) &&
+  !/[.!?;,।]\s*$|\p{L}\s*[:\t]\s*\S|^\s*[-*•☐]\s/u.test(text);
+
+/** Each sentence of a document, with its paragraph, its cell's label and the heading above it. */
+export function sentencesIn(paragraphs) {
+  let heading = '';
+  return paragraphs.flatMap(paragraph => {
+    const isHeading = looksLikeHeading(paragraph);
+    const sentences = splitSentences(paragraph.text).map(({text}, index) => ({
+      text,
+      paragraphId: paragraph.id,
+      label: paragraph.label,
+      heading,
+      isHeading,
+      isOpening: index === 0,
+    }));
+    heading = isHeading ? paragraph.text : heading;
+    return sentences;
+  });
+}
