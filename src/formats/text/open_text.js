@@ -1,17 +1,11 @@
 import {documentOf} from '../document/groups';
-import {nodes, schema} from '../document/schema';
+import {nodes} from '../document/schema';
 import {Styles} from '../docx/styles/styles';
 import {FileError} from '../file_error';
 import {decode} from './encoding';
+import {inlinesOf} from './inlines';
 import {idOfLine, splitLines} from './lines';
 import {noticeOnSave, saveText} from './save_text';
-
-// Unlike a Word paragraph, a line may hold any control character.
-const inlinesOf = line =>
-  line
-    .split(/(\t)/)
-    .filter(Boolean)
-    .map(piece => (piece === '\t' ? nodes.tab.create() : schema.text(piece)));
 
 const paragraphOf = (line, index) =>
   nodes.paragraph.create({id: idOfLine(index)}, inlinesOf(line));
