@@ -45,6 +45,16 @@ test('a passage that matches half of the question says so', () => {
   );
 });
 
+test('a line that announces a list is cited with the list', () => {
+  const list = paragraphs(
+    'Our competitors are:',
+    'Acme sells tea.',
+    'Zed sells cups.',
+  );
+  const {citations} = ask(list, 'Who are the competitors?');
+  expect(citations.map(({quote}) => quote)).toEqual(list.map(({text}) => text));
+});
+
 test('a cell is found by its label', () => {
   const row = [
     {id: 'a', text: 'Total', label: ''},

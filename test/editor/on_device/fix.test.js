@@ -26,6 +26,8 @@ test.each([
   ['Accomodation ends tommorow.', 'Accommodation ends tomorrow.'],
   ['It is wierd that it occured.', 'It is weird that it occurred.'],
   ['Send teh mesage evry day.', 'Send the message every day.'],
+  ['Plese reply.', 'Please reply.'],
+  ['Work Experiance', 'Work Experience'],
   ['We meet in Febuary.', 'We meet in February.'],
   ['The the cat sat on on it.', 'The cat sat on it.'],
   ['A apple, an used car, a hour.', 'An apple, a used car, an hour.'],
@@ -42,6 +44,7 @@ test.each([
   ['British spelling', 'We organise the colour of the centre’s programme.'],
   ['American spelling', 'We organize the color of the center’s program.'],
   ['Indian English', 'Prepone the challan for two lakhs and send a biodata.'],
+  ['a name like a word', 'Surender Kumar asked Mr. Millner about Surender.'],
   ['names', 'Hari met Raminder, Sumit and Anil Deshpande at Infosys.'],
   ['codes', 'Set recieve_all, getAdress and GSTIN 27AAPFU0939F1ZV in teh.txt.'],
   ['web addresses', 'Write to teh@exmaple.com or see example.com/recieve.'],
@@ -53,7 +56,7 @@ test.each([
   ['Spanish', 'El contrato es importante para la persona responsable.'],
   ['Hindi', 'किराया पाँच हज़ार है। Aap kal daftar aana, bahut kaam hai.'],
   ['sound grammar', 'Does he have what she had had, an MBA or option a or b?'],
-])('%s is left alone', (_, text) => {
+])('Fix leaves %s alone', (_, text) => {
   expect(corrected(text)).toBe(text);
   expect(fix([...LEASE, ...paragraphs(text)]).suggestions).toEqual([]);
 });

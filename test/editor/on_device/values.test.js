@@ -62,6 +62,7 @@ test.each([
 test.each([
   'We sat in the sun, and now we march',
   'Up to 10 may attend',
+  'Flat no. 2004, invoice INV-2024-15, at example.com/2012/10/17',
   'Add 3/4 of a cup',
   'See clause 12.10.20',
   'The Companies Act 2013 and the 2023 Regulations',

@@ -1,3 +1,4 @@
+import takeWhile from 'lodash-es/takeWhile';
 import uniqBy from 'lodash-es/uniqBy';
 import {keySentences} from '../brief/key_sentences';
 import {clip, excerpt} from '../text/excerpt';
@@ -14,11 +15,26 @@ const NOTHING_FOUND =
 
 const ONLY_NEAR = 'No passage matches the whole question. The nearest:';
 
+/** A heading, or a line that ends in a colon, only announces the answer that follows it. */
+function withWhatFollows(match, sentences) {
+  const {index, isHeading, text} = match;
+  if (!isHeading && !text.endsWith(':')) {
+    return [match];
+  }
+  const next = sentences.slice(index + 1, index + MOST_PASSAGES);
+  return [
+    match,
+    ...takeWhile(next, (line, nth) => nth === 0 || !line.isHeading),
+  ];
+}
+
 function passagesFor(question, sentences) {
   if (question.wantsOverview) {
     return keySentences(sentences);
   }
-  const matches = search(sentences, question);
+  const matches = search(sentences, question).flatMap(match =>
+    withWhatFollows(match, sentences),
+  );
   // "How much is it?" names no subject, so any sum may be the answer.
   return matches.length || question.subject.length
     ? matches

@@ -18,6 +18,7 @@ const KINDS = [
     cue: 'when (?:what|which)_(?:day|time|year) dates? deadlines?',
     holds: text => TIME_OR_DAY.test(text) || findDates(text).length > 0,
   },
+  {cue: 'e-?mail', holds: text => text.includes('@')},
   {cue: 'how_many', holds: hasNumber},
   {cue: 'who whom whose', holds: text => NAME.test(text)},
   {
@@ -31,7 +32,7 @@ const FRAMING = new Set(
   termsIn(`
     amount cost price date deadline day time year long document file text say tell mention
     explain describe list show give need happen summary summarise summarize main key point
-    period name number keep allow
+    period name number email keep allow
   `),
 );
 

@@ -47,7 +47,7 @@ export function search(sentences, question) {
       const sentence = sentences[result.id];
       const share = coverage(result, question);
       const score = result.score * share * boost(sentence, question);
-      return {...sentence, score, isPartial: share <= 0.5};
+      return {...sentence, index: result.id, score, isPartial: share <= 0.5};
     });
   const ranked = sortBy(matches, ({score}) => -score);
   return ranked.filter(({score}) => score > ranked[0].score * SHARE_OF_BEST);

@@ -15,6 +15,7 @@ const GROUPS = [
   'write wrote written author',
   'deliver delivery',
   'born birth',
+  'study education graduate university college degree',
   'phone telephone mobile tel',
   'landlord lessor owner',
   'tenant lessee',

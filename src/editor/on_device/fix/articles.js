@@ -1,5 +1,5 @@
 import {isStopWord} from '../text/terms';
-import {rarityOf} from './dictionary';
+import {isCommon} from './dictionary';
 
 const SAID_EITHER_WAY = /^(?:herb|histor|homage|hotel)/;
 const SILENT_H = /^(?:heir|honest|hono|hour)/;
@@ -9,9 +9,7 @@ const SAID_WITH_Y_OR_W =
 /** "a" or "an". Nothing if both are right, or if the "a" may be a letter: "a and b". */
 export function articleFor(word) {
   const isUnsure =
-    rarityOf(word) === undefined ||
-    isStopWord(word) ||
-    SAID_EITHER_WAY.test(word);
+    !isCommon(word) || isStopWord(word) || SAID_EITHER_WAY.test(word);
   if (isUnsure) {
     return undefined;
   }

@@ -18,13 +18,15 @@ const MORE_WORDS = wordsOf(`
   auth benefitted benefitting codec config counterparty focussed focussing moveable param pre repo skillset
 `);
 
+export const CALENDAR_WORDS = wordsOf(`${MONTHS} ${WEEKDAYS}`.toLowerCase());
+
 const hunspell = once(() => nspell(spelling).personal(MORE_WORDS.join('\n')));
 
 const rarities = once(
   () =>
     new Map(
-      [`${MONTHS} ${WEEKDAYS}`.toLowerCase(), ...spelling.commonWords].flatMap(
-        (list, rarity) => wordsOf(list).map(word => [word, rarity]),
+      [CALENDAR_WORDS, ...spelling.commonWords.map(wordsOf)].flatMap(
+        (list, rarity) => list.map(word => [word, rarity]),
       ),
     ),
 );
@@ -36,3 +38,5 @@ export const isWord = memoize(
 
 /** 0 for the commonest words, and undefined for one too rare to suggest. */
 export const rarityOf = word => rarities().get(word);
+
+export const isCommon = word => rarities().has(word);

@@ -4,7 +4,7 @@ import sumBy from 'lodash-es/sumBy';
 import {deu, fra, ita, nld, por, spa} from 'stopword';
 import {matchesOf} from '../text/patterns';
 import {splitSentences} from '../text/sentences';
-import {isWord, rarityOf} from './dictionary';
+import {isCommon, isWord} from './dictionary';
 import {safeGuess} from './slips';
 
 const MOST_FOREIGN = 0.25;
@@ -32,8 +32,7 @@ const FOREIGN_STOP_WORDS = new Set([deu, fra, ita, nld, por, spa].flat());
 /** Nothing for a name or a very short word, which any language may have. */
 const languageOf = memoize(word => {
   const lower = word.toLowerCase();
-  const isCommon = word.length === 1 || rarityOf(lower) !== undefined;
-  if (!isCommon && FOREIGN_STOP_WORDS.has(lower)) {
+  if (word.length > 1 && !isCommon(lower) && FOREIGN_STOP_WORDS.has(lower)) {
     return 'foreign';
   }
   if (word.length <= 2 || (word !== lower && !isWord(word))) {

@@ -1,6 +1,6 @@
 import memoize from 'lodash-es/memoize';
 import minBy from 'lodash-es/minBy';
-import {rarityOf} from './dictionary';
+import {isCommon, rarityOf} from './dictionary';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
@@ -56,7 +56,7 @@ const undoSlips = ({word, cost}, slips) =>
 
 const likeliest = guesses =>
   minBy(
-    guesses.filter(({word}) => rarityOf(word) !== undefined),
+    guesses.filter(({word}) => isCommon(word)),
     ({word, cost}) => cost + rarityOf(word),
   )?.word;
 

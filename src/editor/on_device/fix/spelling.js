@@ -1,7 +1,7 @@
 import upperFirst from 'lodash-es/upperFirst';
 import {anyOf, pattern} from '../text/patterns';
 import {isStopWord} from '../text/terms';
-import {isWord, rarityOf} from './dictionary';
+import {CALENDAR_WORDS, isCommon, isWord} from './dictionary';
 import {boldGuess, fairGuess, safeGuess} from './slips';
 
 // Not acronyms, camelCase, accented words or other scripts.
@@ -16,17 +16,12 @@ const DERIVATIONS = [
 
 /** A sound coinage that no dictionary lists, such as "reupload" or "actioned". */
 const isDerived = word =>
-  DERIVATIONS.some(form => rarityOf(word.match(form)?.[1]) !== undefined);
-
-/** Most short strings are one slip from some word, so only the likes of "teh" count. */
-function stopWordGuess(word) {
-  const guess = safeGuess(word);
-  return isStopWord(guess) ? guess : undefined;
-}
+  DERIVATIONS.some(form => isCommon(word.match(form)?.[1]));
 
 function correctLowerCase(word, isRecurring) {
   if (word.length <= 3) {
-    return stopWordGuess(word);
+    // Most short strings are one slip from some word, so only the likes of "teh" count.
+    return isStopWord(safeGuess(word)) && safeGuess(word);
   }
   if (isDerived(word) || (isRecurring && word.length <= 6)) {
     return safeGuess(word);
@@ -34,12 +29,27 @@ function correctLowerCase(word, isRecurring) {
   return isRecurring || word.length === 4 ? fairGuess(word) : boldGuess(word);
 }
 
-/** It may be a name, so it must be long, or else open its sentence. */
-function correctCapitalised(word, isFirst) {
+const isCapitalised = word => /^\p{Lu}/u.test(word);
+
+const isName = ({word} = {word: ''}) =>
+  isCapitalised(word) && !isCommon(word.toLowerCase());
+
+/** Whether a word's place explains its capital: it opens a sentence, or stands in a title. */
+function needsCapital(words, index) {
+  const isTitle = words.every(
+    ({word}) => isCapitalised(word) || word.length <= 3,
+  );
+  const isBesideName = isName(words[index - 1]) || isName(words[index + 1]);
+  return (index === 0 || isTitle) && !isBesideName;
+}
+
+function correctCapitalised(word, mayBeName) {
   const lower = word.toLowerCase();
-  const guess =
-    word.length > 6 ? fairGuess(lower) : isFirst && stopWordGuess(lower);
-  return guess && upperFirst(guess);
+  const guess = word.length > 4 ? fairGuess(lower) : safeGuess(lower);
+  const isSure = mayBeName
+    ? word.length > 6 && CALENDAR_WORDS.includes(guess)
+    : word.length > 6 || isStopWord(guess);
+  return isSure && upperFirst(guess);
 }
 
 /**
@@ -51,9 +61,9 @@ export const spellingFaults = ({words}, recurring) =>
     if (!PLAIN_WORD.test(word) || isWord(word)) {
       return [];
     }
-    const replacement = /^[a-z]/.test(word)
-      ? correctLowerCase(word, recurring.has(word))
-      : correctCapitalised(word, index === 0);
+    const replacement = isCapitalised(word)
+      ? correctCapitalised(word, !needsCapital(words, index))
+      : correctLowerCase(word, recurring.has(word));
     return replacement
       ? {start, end: start + word.length, replacement, reason: 'Spelling'}
       : [];
