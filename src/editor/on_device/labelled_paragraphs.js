@@ -1,6 +1,7 @@
 import {nodes} from '../../formats/document/schema';
 import {visibleText} from '../../formats/document/visible_text';
 import {paragraphsIn} from '../../formats/document/walk';
+import {readable} from '../assistant/readable';
 
 const LONGEST_LABEL = 80;
 
@@ -27,11 +28,21 @@ function cellLabel($pos) {
     .join(', ');
 }
 
+/** With its line breaks put back, since they end sentences. */
+function shownText(paragraph, file) {
+  const {text, pieces} = readable(paragraph, file);
+  return pieces
+    .map(({node, start, end}) =>
+      node.type === nodes.break ? '\n' : text.slice(start, end),
+    )
+    .join('');
+}
+
 /** All that the worker sees of a document: `{id, text, label, isListItem}` for each paragraph. */
-export const labelledParagraphs = (doc, {styles}) =>
+export const labelledParagraphs = (doc, file) =>
   paragraphsIn(doc).map(({node, pos}) => ({
     id: node.attrs.id,
-    text: visibleText(node),
+    text: shownText(node, file),
     label: cellLabel(doc.resolve(pos)),
-    isListItem: 'w:numPr' in styles.paragraph(node.attrs.props),
+    isListItem: 'w:numPr' in file.styles.paragraph(node.attrs.props),
   }));

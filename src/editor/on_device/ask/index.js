@@ -16,12 +16,13 @@ const NOTHING_FOUND =
 const ONLY_NEAR = 'No passage matches the whole question. The nearest:';
 
 /** A heading, or a line that ends in a colon, only announces the answer that follows it. */
+const isAnnouncement = ({isHeading, text}) => isHeading || text.endsWith(':');
+
 function withWhatFollows(match, sentences) {
-  const {index, isHeading, text} = match;
-  if (!isHeading && !text.endsWith(':')) {
+  if (!isAnnouncement(match)) {
     return [match];
   }
-  const next = sentences.slice(index + 1, index + MOST_PASSAGES);
+  const next = sentences.slice(match.index + 1, match.index + MOST_PASSAGES);
   return [
     match,
     ...takeWhile(next, (line, nth) => nth === 0 || !line.isHeading),
@@ -41,15 +42,20 @@ function passagesFor(question, sentences) {
     : sentences.filter(({text}) => question.holdsAnswer?.(text));
 }
 
-const quoted = sentence => `“${excerpt(sentence, PASSAGE_LENGTH)}”`;
+const shown = sentence => excerpt(sentence, PASSAGE_LENGTH);
+
+function answerFrom(passages) {
+  const best = passages.find(passage => !isAnnouncement(passage));
+  const lead = passages[0].isPartial ? ONLY_NEAR : 'The closest passage:';
+  return `${lead}\n“${shown(best ?? passages[0])}”`;
+}
 
 /** Answers with the document's own passages. */
 export function ask(paragraphs, question) {
   const found = passagesFor(readQuestion(question), sentencesIn(paragraphs));
-  const passages = uniqBy(found, quoted).slice(0, MOST_PASSAGES);
-  const caveat = passages[0]?.isPartial ? [ONLY_NEAR] : [];
+  const passages = uniqBy(found, shown).slice(0, MOST_PASSAGES);
   return {
-    answer: [...caveat, ...passages.map(quoted)].join('\n\n') || NOTHING_FOUND,
+    answer: passages.length ? answerFrom(passages) : NOTHING_FOUND,
     citations: passages.map(({paragraphId, text}) => ({
       paragraphId,
       quote: clip(text, QUOTE_LENGTH).text,

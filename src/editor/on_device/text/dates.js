@@ -58,6 +58,10 @@ const OTHER_FORMS = [
 // What comes before a number that only looks like a date: Flat no. 2004, INV-2024-15.
 const REFERENCE = /(?:\b(?:[Nn]o|number)\.?:?\s*|#|[A-Z]{2}-|[A-Za-z]\/)$/;
 
+const isReference = (text, {start, end}) =>
+  !/[a-z]/i.test(text.slice(start, end)) &&
+  REFERENCE.test(text.slice(0, start).slice(-12));
+
 const isCertain = text => CERTAIN.some(form => form.test(text));
 
 // Most sentences hold no date, and chrono is the slow way to learn that.
@@ -74,7 +78,7 @@ export function findDates(text) {
   const spans = mergeSpans([
     ...chronoSpans(text),
     ...findAny(text, OTHER_FORMS),
-  ]).filter(({start}) => !REFERENCE.test(text.slice(0, start).slice(-12)));
+  ]).filter(span => !isReference(text, span));
   // The 2000 of "for 2000 rupees" is no year.
   const sums = spans.length ? findAmounts(text) : [];
   return spans.filter(
