@@ -16,19 +16,20 @@ const SPANS = {
   code: {mark: '`', find: text => text.matchAll(CODE)},
 };
 
-/** The opening and closing marks of the span that a line's selection is in, if any. */
-export function marksAround({text, from, to}, name) {
-  for (const {0: span, 1: mark, index: start} of SPANS[name].find(text)) {
-    const end = start + span.length;
-    if (start <= from && from < end && start < to && to <= end) {
-      return [
-        {from: start, to: start + mark.length},
-        {from: end - mark.length, to: end},
-      ];
-    }
-  }
-  return null;
-}
+/** The opening and closing marks of each span of a kind in a line. */
+const marksIn = (text, name) =>
+  Array.from(SPANS[name].find(text), ({0: span, 1: mark, index}) => [
+    {from: index, to: index + mark.length},
+    {from: index + span.length - mark.length, to: index + span.length},
+  ]);
+
+/** Those of the span that a line's selection is in, if any. */
+export const marksAround = ({text, from, to}, name) =>
+  marksIn(text, name).find(([open, close]) =>
+    from === to
+      ? open.from < from && to < close.to
+      : open.from <= from && to <= close.to,
+  );
 
 /** Marks work only when they touch the words, and only after a line's own prefix. */
 function wordsOf({text, from, to}) {
@@ -38,9 +39,13 @@ function wordsOf({text, from, to}) {
   return {text, from: first, to: first + selected.trimEnd().length};
 }
 
-const wrapping = ({from, to}, open, close = open) => [
-  {from, insert: open},
-  {from: to, insert: close},
+/** Makes the words one span, taking in any of the same kind among them. */
+const wrapping = ({text, from, to}, name) => [
+  {from, insert: SPANS[name].mark},
+  ...marksIn(text, name)
+    .filter(([open, close]) => from <= open.from && close.to <= to)
+    .flat(),
+  {from: to, insert: SPANS[name].mark},
 ];
 
 /** At a caret, it opens a span to type in, and at the end of one it steps out. */
@@ -62,7 +67,7 @@ export const toggleSpan = name =>
       if (marks) {
         return isOn ? marks : [];
       }
-      return wrapping(lines[index], mark);
+      return wrapping(lines[index], name);
     });
   });
 

@@ -1,5 +1,9 @@
 import {escapeText, tag} from '../../xml/write_xml';
 
+export const PICTURE = '\x01';
+export const NOTE_NUMBER = '\x02';
+export const SHAPE_ANCHOR = '\x08';
+
 /** Control characters that a .docx writes as elements. */
 export const CHARACTER_XML = {
   '\t': '<w:tab/>',

@@ -1,4 +1,5 @@
 import {tag} from '../../xml/write_xml';
+import {PICTURE, SHAPE_ANCHOR} from './characters';
 import {numberingXml} from './numbering';
 import {Package} from './package';
 import {Revisions} from './revisions';
@@ -6,12 +7,17 @@ import {sectionXml} from './section';
 import {storyXml} from './story';
 import {StyleConverter} from './styles';
 
-const UNCOPIED_STORIES = {header: 'headers and footers', comment: 'comments'};
-
-/** Whether a story has any words, picture or shape. */
-function showsAnything({text}, {start, end}) {
-  const story = text.slice(start, end);
-  return /[!-\uffff\b]/.test(story) || story.includes('\x01');
+/** The stories that are not copied and have a word, a shape or a picture to lose. */
+function storiesLeftOut({text, headers, footers, stories}) {
+  const uncopied = {headers, footers, comments: [stories.comment]};
+  const showsAnything = ({start, end}) =>
+    [...text.slice(start, end)].some(
+      character =>
+        character > ' ' || [PICTURE, SHAPE_ANCHOR].includes(character),
+    );
+  return Object.keys(uncopied).filter(name =>
+    uncopied[name].some(showsAnything),
+  );
 }
 
 const notesXml = (kind, context) =>
@@ -38,11 +44,7 @@ const PARTS = {
 export async function convertDoc(doc) {
   const docx = new Package();
   const main = docx.newPart();
-  const leftOut = new Set(
-    Object.keys(UNCOPIED_STORIES)
-      .filter(name => showsAnything(doc, doc.stories[name]))
-      .map(name => UNCOPIED_STORIES[name]),
-  );
+  const leftOut = new Set(storiesLeftOut(doc));
   const context = {
     doc,
     leftOut,

@@ -2,7 +2,14 @@ import {tag} from '../../xml/write_xml';
 import {u16, u32} from '../read/bytes';
 import {readInlinePicture} from '../read/shapes';
 import {isSet, operandOf} from '../read/sprms';
-import {CHARACTER_XML, symbolXml, textXml} from './characters';
+import {
+  CHARACTER_XML,
+  NOTE_NUMBER,
+  PICTURE,
+  SHAPE_ANCHOR,
+  symbolXml,
+  textXml,
+} from './characters';
 import {Fields} from './fields';
 import {around} from './properties';
 import {isDeleted} from './revisions';
@@ -12,9 +19,6 @@ const DATA_LOCATION = 0x6a03;
 const SYMBOL = 0x6a09;
 
 const CONTROL_OR_TEXT = /[^ -\uffff]|[ -\uffff]+/g;
-const PICTURE = '\x01';
-const NOTE_NUMBER = '\x02';
-const SHAPE_ANCHOR = '\x08';
 const FIELD_MARKS = {'\x13': 'begin', '\x14': 'beginResult', '\x15': 'end'};
 
 function dataLocationOf(sprms) {

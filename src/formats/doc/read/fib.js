@@ -14,6 +14,7 @@ const STRUCTURES = {
   footnoteReferences: 2,
   footnoteTexts: 3,
   sections: 6,
+  headerTexts: 11,
   characterPages: 12,
   paragraphPages: 13,
   fonts: 15,

@@ -42,6 +42,13 @@ function readNotes(kind, stories, structures) {
   );
 }
 
+/** After six separators, each section has three headers and three footers ([MS-DOC] 2.3.3). */
+function readMargins(story, bytes) {
+  const parts = partsOf(story, bytes, 0).slice(6);
+  const at = places => parts.filter((_, index) => places.includes(index % 6));
+  return {headers: at([0, 1, 4]), footers: at([2, 3, 5])};
+}
+
 function readBookmarks({bookmarkNames, bookmarkStarts}) {
   const names = readStrings(bookmarkNames);
   return readRanges(bookmarkStarts, 4)
@@ -92,6 +99,7 @@ export function readDoc(streamNamed) {
       ...readNotes('endnote', stories, structures),
     ]),
     shapes: readFloatingShapes(main, structures),
+    ...readMargins(stories.header, structures.headerTexts),
     textBoxes: partsOf(stories.textBox, structures.textBoxTexts, 22),
   };
 }
