@@ -43,7 +43,7 @@ function bundle(entry, minify) {
     entryPoints: [entry],
     outdir: GENERATED,
     target: ['chrome100', 'safari15.5'],
-    loader: {'.woff2': 'dataurl'},
+    loader: {'.woff2': 'dataurl', '.woff': 'empty'},
     legalComments: 'none',
     bundle: true,
     metafile: true,

@@ -13,6 +13,42 @@ document.addEventListener('mousedown', event => {
   }
 });
 
+/** On a phone the app's gestures see touches on the WebView. A frame keeps them to itself. */
+function forwardTouches({target: frame}) {
+  const forward = ({
+    type,
+    pointerType,
+    pointerId,
+    isPrimary,
+    buttons,
+    clientX,
+    clientY,
+  }) => {
+    if (pointerType === 'touch') {
+      const {left, top} = frame.getBoundingClientRect();
+      const touch = {
+        pointerType,
+        pointerId,
+        isPrimary,
+        buttons,
+        clientX: clientX + left,
+        clientY: clientY + top,
+      };
+      frame.dispatchEvent(new PointerEvent(type, {...touch, bubbles: true}));
+    }
+  };
+  // The touches stay the frame's own, so there is nothing to capture.
+  frame.setPointerCapture = frame.releasePointerCapture = () => {};
+  for (const type of [
+    'pointerdown',
+    'pointermove',
+    'pointerup',
+    'pointercancel',
+  ]) {
+    frame.contentWindow.addEventListener(type, forward);
+  }
+}
+
 export function PageView({ref, html, onMessage}) {
   const frame = useRef(null);
 
@@ -31,6 +67,7 @@ export function PageView({ref, html, onMessage}) {
     <iframe
       ref={frame}
       title="Document"
+      onLoad={forwardTouches}
       srcDoc={useMemo(
         () => html.replace('<head>', `<head>${HOST_SCRIPT}`),
         [html],

@@ -19,6 +19,11 @@ body {
   display: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .toast {
   position: absolute;
   bottom: 88px;

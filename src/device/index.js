@@ -1,21 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Linking} from 'react-native';
 import {onBackPress} from './back_button';
+import {camera} from './camera';
+import {cropPhoto} from './crop';
 import {documents} from './documents';
 import {files} from './files';
 import {Menu} from './menu';
 import {PageView} from './page_view';
-import {pickPhoto} from './photos';
+import {leftoverPhotos, pickPhoto} from './photos';
+import {recognizeLines} from './recognition';
 import {SystemSymbol} from './system_symbol';
 import {toast} from './toast';
 
 /** All that only a phone can do. Decisions belong above this line, in the stores. */
 export const device = {
+  camera,
+  cropPhoto,
   documents,
   files,
+  leftoverPhotos,
   onBackPress,
   openUrl: url => Linking.openURL(url),
   pickPhoto,
+  recognizeLines,
   storage: AsyncStorage,
   toast,
   Menu,

@@ -5,18 +5,17 @@ const INFO_MS = 6000;
 /** The one message on screen that asks for no decision. */
 export default store('Banner')
   .volatile(() => ({current: null, timer: null}))
-  .views(self => ({
-    /** Only plain information goes away by itself. */
-    get is_passing() {
-      return self.current?.tone === 'info' && !self.current.actions;
-    },
-  }))
   .actions(self => ({
-    /** `tone` is 'info', 'warning' or 'error'. */
-    show({title, message, tone = 'info', actions}) {
+    /** Takes a Banner's props. Unless told otherwise, only plain information goes away by itself. */
+    show({
+      tone = 'info',
+      actions,
+      isPassing = tone === 'info' && !actions,
+      ...words
+    }) {
       self.dismiss();
-      self.current = {title, message, tone, actions};
-      if (self.is_passing) {
+      self.current = {...words, tone, actions, isPassing};
+      if (isPassing) {
         self.timer = setTimeout(self.dismiss, INFO_MS);
       }
     },

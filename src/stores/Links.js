@@ -1,12 +1,22 @@
+import {isSafeUrl} from '../utils/addresses';
 import {store} from './store';
-
-const SAFE_SCHEME = /^(https?:\/\/|mailto:|tel:)/i;
 
 /** A link opens outside the app only after the user has seen where it leads. */
 export default store('Links').actions(self => ({
+  load() {
+    self.root.page.on('linkTapped', self.follow);
+  },
+
+  /** The text and address at the caret, for the link form. */
+  draft: () => self.root.page.call('linkDraft'),
+
+  /** Follows a link of the document's: to an address, or to a bookmark. */
+  follow: ({href, anchor}) =>
+    href ? self.open(href) : self.root.page.tell('showBookmark', anchor),
+
   async open(url) {
     const {banner, dialogs} = self.root;
-    if (!SAFE_SCHEME.test(url)) {
+    if (!isSafeUrl(url)) {
       banner.show({
         tone: 'warning',
         title: 'This link can’t be opened',
@@ -23,14 +33,12 @@ export default store('Links').actions(self => ({
       ],
     });
     if (isWanted) {
-      await self.env.device
-        .openUrl(url)
-        .catch(() =>
-          banner.show({
-            tone: 'error',
-            message: 'No app on this device opens that link.',
-          }),
-        );
+      await self.env.device.openUrl(url).catch(() =>
+        banner.show({
+          tone: 'error',
+          message: 'No app on this device opens that link.',
+        }),
+      );
     }
   },
 }));

@@ -3,29 +3,41 @@ import {flow, types} from 'mobx-state-tree';
 import Banner from './Banner';
 import Dialogs from './Dialogs';
 import Editor from './Editor';
+import Explanations from './Explanations';
 import Links from './Links';
 import Opening from './Opening';
 import Page from './Page';
+import Pictures from './Pictures';
 import Recents from './Recents';
+import Recognition from './Recognition';
 import Recovery from './Recovery';
 import Saving from './Saving';
+import Scan from './Scan';
 import Settings from './Settings';
 import Sharing from './Sharing';
+import Signature from './Signature';
 import Writing from './Writing';
+import Zoom from './Zoom';
 
 const STORES = {
   banner: Banner,
   dialogs: Dialogs,
   editor: Editor,
+  explanations: Explanations,
   links: Links,
   opening: Opening,
   page: Page,
+  pictures: Pictures,
   recents: Recents,
   recovery: Recovery,
+  recognition: Recognition,
   saving: Saving,
+  scan: Scan,
   settings: Settings,
   sharing: Sharing,
   writing: Writing,
+  zoom: Zoom,
+  signature: Signature,
 };
 
 export default types

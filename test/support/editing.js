@@ -1,6 +1,6 @@
 import {undo} from 'prosemirror-history';
 import {AllSelection, TextSelection} from 'prosemirror-state';
-import {COMMANDS} from '../../src/editor/commands';
+import {commandsFor} from '../../src/editor/commands';
 import {
   deleteBackward,
   deleteForward,
@@ -33,7 +33,7 @@ export class Editing {
     return this;
   }
 
-  run = (name, options) => this.apply(COMMANDS[name](options));
+  run = (name, options) => this.apply(commandsFor(this.file)[name](options));
   type = text => this.dispatch(typeText(this.state.tr, text));
   enter = () => this.apply(splitParagraph);
   backspace = () => this.apply(deleteBackward);

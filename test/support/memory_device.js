@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import {Faults} from './faults';
+import {memoryScanner} from './memory_scanner';
 
 const failure = (code, message = code) =>
   Object.assign(new Error(message), {code});
@@ -149,6 +150,7 @@ export function memoryDevice({disk = memoryDisk(), ...overrides} = {}) {
       setItem: (key, text) => disk.records.set(key, text),
       removeItem: key => disk.records.delete(key),
     }),
+    ...faults.watch('scanner', memoryScanner(files.calls)),
     onBackPress: () => () => {},
     openUrl: async url => user.urls.push(url),
     pickPhoto: async () => user.photos.shift() ?? null,

@@ -8,7 +8,7 @@ export default observer(function CurrentBanner() {
   const {banner} = useStore();
   return (
     banner.current && (
-      <View style={[styles.place, banner.is_passing && styles.floating]}>
+      <View style={[styles.place, banner.current.isPassing && styles.floating]}>
         <Banner {...banner.current} onDismiss={banner.dismiss} />
       </View>
     )

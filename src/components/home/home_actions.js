@@ -6,7 +6,7 @@ import Row from '../layout/row';
 import ActionTile from './action_tile';
 
 export default function HomeActions() {
-  const {opening} = useStore();
+  const {opening, scan} = useStore();
   return (
     <View style={styles.actions}>
       <Button
@@ -22,6 +22,7 @@ export default function HomeActions() {
           label="New blank"
           onPress={() => opening.openNew()}
         />
+        <ActionTile icon="scan" label="Scan" onPress={() => scan.open()} />
       </Row>
     </View>
   );

@@ -1,6 +1,8 @@
 import {appearanceCalls} from './appearance';
 import {editingCalls} from './editing';
 import {fileCalls} from './files';
+import {scanningCalls} from './scanning';
+import {signingCalls} from './signing';
 import {transferCalls} from './transfers';
 
 /** Everything that the app can ask of the page. */
@@ -8,5 +10,7 @@ export const createCalls = session => ({
   ...appearanceCalls(session),
   ...editingCalls(session),
   ...fileCalls(session),
+  ...scanningCalls(session),
+  ...signingCalls(session),
   ...transferCalls(session),
 });

@@ -1,30 +1,88 @@
-import {freshIdentity} from '../../formats/document/build';
+import {buildParagraph, freshCopy} from '../../formats/document/build';
 import {isMarker, isSectionBreak} from '../../formats/document/chips';
-import {marks, nodes} from '../../formats/document/schema';
-import {withoutRevisions} from '../../formats/docx/props';
+import {runPropsOf} from '../../formats/document/runs';
+import {nodes, withAttrs} from '../../formats/document/schema';
+import {childValue} from '../../formats/xml/query';
+import {tag} from '../../formats/xml/write_xml';
+import {fileOf} from '../plugins/opened_file';
 import {caretNear, clearSelection} from '../transforms/delete_around';
+import {blockBeside} from './deleting';
 import {command} from './edit_command';
+import {shiftItem} from './lists';
+import {changeParagraphs, withProps} from './paragraph_format';
 import {typingMarks} from './typing';
 
-export const splitParagraph = command(tr => {
-  const run = marks.run.isInSet(typingMarks(tr));
-  const {$from} = clearSelection(tr).selection;
-  const {attrs, content} = $from.parent;
-  const copy = {
-    ...attrs,
-    ...freshIdentity(),
-    props: withoutRevisions(attrs.props),
-  };
-  const at = isSectionBreak($from.nodeBefore) ? $from.pos - 1 : $from.pos;
-  const isAtStart = content.cut(0, at - $from.start()).content.every(isMarker);
-  if (isAtStart && $from.parent.textContent) {
-    return tr
-      .insert($from.before(), nodes.paragraph.create(copy))
-      .scrollIntoView();
+const isBlank = fragment =>
+  fragment.content.every(node => isMarker(node) || isSectionBreak(node));
+
+/** The empty paragraph that follows one: in the next style if it names one, or else like it. */
+function follower(paragraph, runProps, styles) {
+  const {props, wrapper} = paragraph.attrs;
+  const style = styles.paragraphStyle(props);
+  const named = childValue(styles.byId.get(style), 'w:next');
+  const isPlainHeading =
+    styles.headingLevel(props) > 0 && !styles.listItem(paragraph.attrs);
+  const next = styles.ownIds.has(named) && named !== style && named;
+  if (next || isPlainHeading) {
+    return withAttrs(
+      buildParagraph(null, {style: next !== styles.bodyStyle && next}),
+      {wrapper},
+    );
   }
-  tr.split(at, 1, [{type: nodes.paragraph, attrs: copy}]);
-  return tr
-    .setSelection(caretNear(tr.doc, at + 2))
-    .setStoredMarks(run && [run])
-    .scrollIntoView();
-});
+  return withProps(freshCopy(paragraph), {
+    'w:rPr': runProps && tag('w:rPr', {}, runProps),
+  });
+}
+
+/** At the very start of a table that has no paragraph above it, there is no other way to get one. */
+function isAtTopOfTable($pos) {
+  const depth = $pos.depth - 3;
+  return (
+    depth > 0 &&
+    $pos.start(depth) + 3 === $pos.pos &&
+    !blockBeside($pos.doc.resolve($pos.start(depth)), -1).node?.isTextblock
+  );
+}
+
+function openParagraphAt(tr, pos) {
+  tr.insert(pos, buildParagraph());
+  return tr.setSelection(caretNear(tr.doc, pos));
+}
+
+function enter(tr, styles) {
+  const runProps = runPropsOf(typingMarks(tr));
+  const {$from} = clearSelection(tr).selection;
+  const paragraph = $from.parent;
+  const offset =
+    $from.parentOffset - (isSectionBreak($from.nodeBefore) ? 1 : 0);
+  const isAtStart = isBlank(paragraph.content.cut(0, offset));
+  const isAtEnd = isBlank(paragraph.content.cut(offset));
+
+  if (
+    paragraph.attrs.lock &&
+    isAtEnd &&
+    blockBeside($from, 1).node?.attrs.wrapper !== paragraph.attrs.wrapper &&
+    $from.depth === 2
+  ) {
+    return openParagraphAt(tr, $from.after());
+  }
+  if (isAtStart && isAtEnd && styles.listItem(paragraph.attrs)) {
+    return changeParagraphs(tr, item => shiftItem(item, -1, styles));
+  }
+  if (isAtTopOfTable($from)) {
+    return openParagraphAt(tr, $from.before(-3));
+  }
+  if (isAtStart && !isAtEnd) {
+    return tr.insert($from.before(), freshCopy(paragraph));
+  }
+  const at = $from.start() + offset;
+  const {attrs} = isAtEnd
+    ? follower(paragraph, runProps, styles)
+    : freshCopy(paragraph);
+  tr.split(at, 1, [{type: nodes.paragraph, attrs}]);
+  return tr.setSelection(caretNear(tr.doc, at + 2));
+}
+
+export const splitParagraph = command((tr, state) =>
+  enter(tr, fileOf(state).styles).scrollIntoView(),
+);

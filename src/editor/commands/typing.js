@@ -1,20 +1,13 @@
 import {Mark} from 'prosemirror-model';
 import {buildText} from '../../formats/document/build';
-import {runPropsOf, withRunProps} from '../../formats/document/runs';
-import {marks} from '../../formats/document/schema';
 import {
-  changeProps,
-  readProps,
-  withoutRevisions,
-} from '../../formats/docx/props';
-import {contentXml} from '../../formats/xml/write_xml';
+  paragraphMarkProps,
+  runPropsOf,
+  withRunProps,
+} from '../../formats/document/runs';
+import {marks} from '../../formats/document/schema';
+import {changeProps, withoutRevisions} from '../../formats/docx/props';
 import {clearSelection, deleteAround} from '../transforms/delete_around';
-
-/** The run props of the ¶ itself, which text typed in an empty paragraph takes. */
-export function paragraphMarkProps(paragraph) {
-  const element = readProps(paragraph.attrs.props)['w:rPr'];
-  return element ? contentXml(element) : '';
-}
 
 /** The text whose look carries on at a place: that before a caret, or a range's first. */
 function nearestText({$from, empty}) {
@@ -43,7 +36,9 @@ export function typingMarks({selection, storedMarks}) {
     ? $from.marks()
     : ($from.marksAcross(selection.$to) ?? Mark.none);
   const run = text && marks.run.isInSet(text.marks);
-  const props = text ? runPropsOf(text.marks) : paragraphMarkProps(paragraph);
+  const props = text
+    ? runPropsOf(text.marks)
+    : paragraphMarkProps(paragraph.attrs.props);
   return withRunProps(
     run ? run.addToSet(around) : marks.run.removeFromSet(around),
     changeProps('w:rPr', withoutRevisions(props), {'w:vanish': null}),

@@ -1,2 +1,6 @@
 @import 'prosemirror-view/style/prosemirror.css';
+@import './fonts.css';
 @import './page.css';
+@import './text.css';
+@import './tables.css';
+@import './objects.css';

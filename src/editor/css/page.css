@@ -1,35 +1,67 @@
 html {
+  --zoom: 1;
+  /* At 100%, 11 pt text is 16 px: what a phone's own apps use for reading. */
+  --pt: calc(var(--zoom) * 1.45px);
+  --gutter: max(16px, 50vw - 380px);
+  /* Switches for the colours in formats/layout/colors.js: one of each pair is off. */
+  --off: ;
+  --light: initial;
+  --dark: var(--off);
+  --on-paper: initial;
+  --on-fill: var(--off);
+  --auto: var(--text);
+
   background: var(--ground);
   color: var(--text);
   overflow-anchor: none;
+  touch-action: pan-y;
   -webkit-text-size-adjust: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+html.dark {
+  --light: var(--off);
+  --dark: initial;
+
+  color-scheme: dark;
 }
 
 body {
   margin: 0;
-  font-family: system-ui, sans-serif;
 }
 
 .ProseMirror {
+  --size: 10;
+  --leading: 1.15;
+
   box-sizing: border-box;
   min-height: 100vh;
-  padding: 16px;
+  padding: 16px var(--gutter) 64px;
   outline: none;
   caret-color: var(--accent);
+  font-family: Tinos, serif;
+  overflow-wrap: anywhere;
+}
+
+.ProseMirror.plain-text {
+  --size: 11;
+  --leading: 1.5;
+
+  font-family: system-ui, sans-serif;
 }
 
 .group {
   display: flow-root;
 }
 
+/* A character covers about 0.68 of its size squared, and a block ends with a short line. */
 .far {
-  height: calc(var(--blocks) * 24px + var(--characters) * 0.4px);
+  height: calc(
+    var(--blocks) * 18 * var(--pt) + var(--characters) * 82 / var(--room, 247) *
+      var(--pt)
+  );
 }
 
 .probe {
   position: fixed;
-}
-
-.chip {
-  background: var(--card);
 }

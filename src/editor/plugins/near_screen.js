@@ -1,82 +1,123 @@
 import sortedIndexBy from 'lodash-es/sortedIndexBy';
 import {Plugin, PluginKey} from 'prosemirror-state';
-import {Decoration, DecorationSet} from 'prosemirror-view';
-import {rememberHeights} from '../view/group_view';
+import {rememberHeights} from '../view/box_view';
+import {Decorator} from '../view/decorator';
+import {isLongTable} from '../view/table_fit';
 
 const key = new PluginKey('nearScreen');
 
-const groupAt = (doc, pos) =>
-  Math.min(doc.resolve(pos).index(0), doc.childCount - 1);
+// See --pt in page.css.
+const PIXELS_PER_POINT = 1.45;
+const ROOM_ON_A_PHONE = 247;
+const FIRST_SCREEN = 2500;
 
-const startOfGroup = (doc, index) => doc.resolve(0).posAtIndex(index, 0);
-
-function drawnGroups(state) {
-  const {doc, selection} = state;
-  const {from, to} = key.getState(state);
-  const indexes = new Set([
-    groupAt(doc, selection.from),
-    groupAt(doc, selection.to),
-  ]);
-  for (let index = groupAt(doc, from); index <= groupAt(doc, to); index++) {
-    indexes.add(index);
-  }
-  return [...indexes];
+function decorations(state, decorator) {
+  const {from, to, room} = key.getState(state);
+  const ends = [state.selection.from, state.selection.to];
+  return decorator.decorate(state.doc, {
+    room,
+    lastDrawn: Math.min(Math.max(to, ends[1]) + 1, state.doc.content.size),
+    isDrawn: (start, end) =>
+      (start < to && from < end) ||
+      ends.some(pos => start <= pos && pos <= end),
+  });
 }
 
-function decorations(state) {
-  const {doc} = state;
-  return DecorationSet.create(
-    doc,
-    drawnGroups(state).map(index => {
-      const start = startOfGroup(doc, index);
-      return Decoration.node(start, start + doc.child(index).nodeSize, {});
-    }),
+/** The group, or the row of a long table, that is at a height on the screen. */
+function boxAtHeight(view, y) {
+  const childAt = (parent, start, {children}) => {
+    const bottomOf = item =>
+      item === y ? y : item.getBoundingClientRect().bottom;
+    const index = Math.min(
+      sortedIndexBy(children, y, bottomOf),
+      parent.childCount - 1,
+    );
+    return {
+      node: parent.child(index),
+      pos: view.state.doc.resolve(start).posAtIndex(index),
+      dom: children[index],
+    };
+  };
+  const group = childAt(view.state.doc, 0, view.dom);
+  const block =
+    group.dom.firstChild && childAt(group.node, group.pos + 1, group.dom);
+  return block && isLongTable(block.node)
+    ? childAt(block.node, block.pos + 1, block.dom.firstChild)
+    : group;
+}
+
+function drawnBoxes(view) {
+  const {from, to} = key.getState(view.state);
+  const {doc} = view.state;
+  const boxes = [];
+  doc.nodesBetween(
+    from,
+    Math.min(to, doc.content.size),
+    (node, pos, parent) => {
+      if (parent === doc || isLongTable(parent)) {
+        boxes.push({node, dom: view.nodeDOM(pos)});
+      }
+      return parent === doc || isLongTable(node);
+    },
   );
+  return boxes;
 }
 
-/** The index of the group that is at a height on the screen. */
-function groupAtHeight({dom: {children}}, y) {
-  const bottomOf = item =>
-    item === y ? y : item.getBoundingClientRect().bottom;
-  return Math.min(sortedIndexBy(children, y, bottomOf), children.length - 1);
+/** Draws the boxes from one position to another, in place of those drawn before. */
+export function draw(view, from, to = from + 1) {
+  rememberHeights(drawnBoxes(view));
+  view.dispatch(view.state.tr.setMeta(key, {from, to}));
 }
 
-/** Draws the groups from one position to another, in place of those drawn before. */
-export function draw(view, from, to = from) {
-  const {doc, tr} = view.state;
-  rememberHeights(
-    drawnGroups(view.state).map(index => ({
-      node: doc.child(index),
-      dom: view.dom.children[index],
-    })),
-  );
-  view.dispatch(tr.setMeta(key, {from, to}));
-}
+/** A group is first drawn with no rows, since it may hold a table of thousands. */
+const rangeOf = (first, last) => ({
+  from:
+    first.pos +
+    (first.dom.firstChild || first.dom === last.dom
+      ? 0
+      : first.node.nodeSize - 1),
+  to: last.pos + (last.dom.firstChild ? last.node.nodeSize : 1),
+});
 
 /** Draws what is within a screen of the screen, and keeps what the user sees where it is. */
 export function drawNearScreen(view) {
-  const {doc} = view.state;
-  const {from, to} = key.getState(view.state);
-  const first = groupAtHeight(view, -window.innerHeight);
-  const last = groupAtHeight(view, 2 * window.innerHeight);
-  const isHidden = window.innerHeight === 0;
-  if (isHidden || (first === groupAt(doc, from) && last === groupAt(doc, to))) {
+  const height = window.innerHeight;
+  const drawn = key.getState(view.state);
+  const {from, to} = rangeOf(
+    boxAtHeight(view, -height),
+    boxAtHeight(view, 2 * height),
+  );
+  if (height === 0 || (from === drawn.from && to === drawn.to)) {
     return;
   }
   // Not every WebView anchors the scroll position when a box takes its real height.
-  const onScreen = [
-    groupAtHeight(view, 0),
-    groupAtHeight(view, window.innerHeight),
-  ];
-  const anchor =
-    onScreen.find(index => view.dom.children[index].firstChild) ?? onScreen[0];
-  const anchorTop = () => view.dom.children[anchor].getBoundingClientRect().top;
-  const before = anchorTop();
-  draw(view, startOfGroup(doc, first) + 1, startOfGroup(doc, last) + 1);
-  const shift = anchorTop() - before;
+  const onScreen = [boxAtHeight(view, 0), boxAtHeight(view, height)];
+  const anchor = onScreen.find(box => box.dom.firstChild) ?? onScreen[0];
+  const isAtEnd =
+    window.scrollY > 0 && view.dom.getBoundingClientRect().bottom <= height + 1;
+  const place = () =>
+    isAtEnd
+      ? view.dom.getBoundingClientRect().bottom
+      : view.nodeDOM(anchor.pos).getBoundingClientRect().top;
+  const before = place();
+  draw(view, from, to);
+  const shift = place() - before;
   // Any scroll by script would end a fling on iOS.
   if (Math.abs(shift) >= 1) {
     window.scrollBy(0, shift);
+  }
+}
+
+/** Tells the layout how many points of text fit across the screen. */
+export function measureRoom(view) {
+  const {style} = document.documentElement;
+  const zoom = style.getPropertyValue('--zoom') || 1;
+  const room =
+    Math.floor(view.dom.firstChild.clientWidth / PIXELS_PER_POINT / zoom) ||
+    ROOM_ON_A_PHONE;
+  style.setProperty('--room', room);
+  if (room !== key.getState(view.state).room) {
+    view.dispatch(view.state.tr.setMeta(key, {room}));
   }
 }
 
@@ -85,6 +126,7 @@ function followScreen(view) {
   const schedule = () => {
     frame ??= requestAnimationFrame(() => {
       frame = null;
+      measureRoom(view);
       drawNearScreen(view);
     });
   };
@@ -102,18 +144,25 @@ function followScreen(view) {
   };
 }
 
-/** Draws only the groups near the screen, and those that hold the selection's ends. */
-export const nearScreen = () =>
-  new Plugin({
+/** Draws only what is near the screen, and what holds the selection's ends. */
+export function nearScreen({styles}) {
+  const decorator = new Decorator(styles);
+  return new Plugin({
     key,
     state: {
-      init: () => ({from: 1, to: 1}),
-      apply: (tr, {from, to}) =>
-        tr.getMeta(key) ?? {
-          from: tr.mapping.map(from, -1),
-          to: tr.mapping.map(to, -1),
-        },
+      init: () => ({from: 0, to: FIRST_SCREEN, room: ROOM_ON_A_PHONE}),
+      apply: (tr, {from, to, room}) => ({
+        from: tr.mapping.map(from, -1),
+        // A long paste must not be drawn whole before the screen is looked at again.
+        to: Math.min(
+          tr.mapping.map(to, -1),
+          tr.mapping.map(from, -1) + to - from + FIRST_SCREEN,
+        ),
+        room,
+        ...tr.getMeta(key),
+      }),
     },
-    props: {decorations},
+    props: {decorations: state => decorations(state, decorator)},
     view: followScreen,
   });
+}

@@ -70,7 +70,8 @@ export function guard(state, tr) {
   const [step] = tr.steps;
   const isReplacement =
     step instanceof ReplaceStep || step instanceof ReplaceAroundStep;
-  const redone = isReplacement && redoAround(state, step);
+  const redone =
+    isReplacement && tr.getMeta('uiEvent') && redoAround(state, step);
   if (redone?.docChanged && !firstHarmed(redone)) {
     return redone.scrollIntoView();
   }

@@ -1,5 +1,5 @@
 import {customAlphabet} from 'nanoid/non-secure';
-import {changeProps} from '../docx/props';
+import {changeProps, withoutRevisions} from '../docx/props';
 import {runChanges} from '../docx/run_format';
 import {tag, valueTag, xmlSafe} from '../xml/write_xml';
 import {withRunProps} from './runs';
@@ -14,6 +14,13 @@ export const freshIdentity = () => ({
   sourceXmlRef: null,
   attributes: '',
 });
+
+/** A new paragraph that looks like another. */
+export const freshCopy = ({attrs}, content) =>
+  nodes.paragraph.create(
+    {...attrs, ...freshIdentity(), props: withoutRevisions(attrs.props)},
+    content,
+  );
 
 /** Marks for a format such as `{bold: true, color: 'FF0000', href}`. */
 export function marksFor({href, ...format}) {

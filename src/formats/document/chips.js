@@ -9,6 +9,9 @@ export const isMarker = node => node?.type === nodes.marker;
 export const isSectionBreak = node =>
   node?.type === nodes.chip && node.attrs.kind === 'section';
 
+export const isNoteReference = node =>
+  isChip(node) && ['footnote', 'endnote', 'comment'].includes(node.attrs.kind);
+
 /** What shows but no edit may change: a chip, or a paragraph in a locked control. */
 export const isLocked = node => isChip(node) || Boolean(node.attrs.lock);
 

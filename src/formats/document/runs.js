@@ -1,3 +1,5 @@
+import {readProps} from '../docx/props';
+import {contentXml} from '../xml/write_xml';
 import {marks} from './schema';
 
 export const runPropsOf = markSet =>
@@ -9,4 +11,10 @@ export function withRunProps(markSet, props) {
   return props || attributes
     ? marks.run.create({props, attributes}).addToSet(markSet)
     : marks.run.removeFromSet(markSet);
+}
+
+/** The run props of the ¶ itself, which a list label and text typed in an empty paragraph take. */
+export function paragraphMarkProps(paragraphProps) {
+  const element = readProps(paragraphProps)['w:rPr'];
+  return element ? contentXml(element) : '';
 }

@@ -17,8 +17,16 @@ const placed = {sourceXmlRef: null, wrapper: null};
  * A chip is content that shows but cannot be edited, and is saved from its source.
  * shown   what it displays, as the JSON of nodes.
  * detail  a field's instruction, a section's props, or the id of a note or comment.
+ * number  a note's place among the notes of its kind, unless it has a mark of its own.
+ * frame   a drawing's {width, height, float}, as for a picture.
  */
-const chip = {kind: 'unknown', shown: null, detail: null};
+const chip = {
+  kind: 'unknown',
+  shown: null,
+  detail: null,
+  number: null,
+  frame: null,
+};
 
 const inlineAtom = defaults => ({
   group: 'inline',
@@ -77,7 +85,7 @@ export const schema = new Schema({
     marker: inlineAtom({sourceXmlRef: null, inRun: false}),
     tab: inlineAtom({xml: '<w:tab/>'}),
     break: inlineAtom({xml: '<w:br/>', kind: 'line'}),
-    symbol: inlineAtom({xml: '', character: '', font: null}),
+    symbol: inlineAtom({xml: '', character: ''}),
     picture: {
       // Sizes are in points. The image is the package's `part`, or else a new `dataUrl`.
       ...inlineAtom({
@@ -87,6 +95,11 @@ export const schema = new Schema({
         width: 0,
         height: 0,
         description: '',
+        float: null,
+        crop: null,
+        // What keeps a picture from being saved just as its source is.
+        isResized: false,
+        isCopy: false,
       }),
       selectable: true,
     },

@@ -21,6 +21,11 @@ async function readDocx(bytes) {
   const mainPart = await findMainPart(zip);
   const relationships = await readRelationships(zip, mainPart);
   const source = await zip.readText(mainPart);
+  const [styles, numbering, theme, settings] = await Promise.all(
+    ['styles', 'numbering', 'theme', 'settings'].map(kind =>
+      readRelatedXml({zip, relationships}, kind),
+    ),
+  );
   const file = {
     format: 'docx',
     bytes,
@@ -29,7 +34,8 @@ async function readDocx(bytes) {
     relationships,
     source,
     ...readBody(source, relationships),
-    styles: new Styles(await readRelatedXml({zip, relationships}, 'styles')),
+    styles: new Styles({styles, numbering, theme}),
+    settings,
     save: doc => saveDocx(file, doc),
   };
   return file;

@@ -2,6 +2,7 @@ import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import DocumentSurface from '../../components/editor/document_surface';
+import PinchZoom from '../../components/editor/pinch_zoom';
 import EditorToolbar from '../../components/keyboard/editor_toolbar';
 import Screen from '../../components/layout/screen';
 import {useStore} from '../../stores/context';
@@ -18,7 +19,9 @@ export default observer(function Editor({navigation}) {
 
   return (
     <Screen footer={<EditorToolbar />}>
-      <DocumentSurface />
+      <PinchZoom>
+        <DocumentSurface />
+      </PinchZoom>
     </Screen>
   );
 });

@@ -5,6 +5,7 @@ import DocumentMenu from '../../components/menu/document_menu';
 import {TYPE} from '../../theme';
 import Editor from '../editor/Editor';
 import Home from '../home/Home';
+import Scan from '../scan/Scan';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,6 +33,7 @@ export default function MainStack() {
     <Stack.Navigator screenOptions={EVERY_SCREEN}>
       <Stack.Screen name="Home" component={Home} options={HOME} />
       <Stack.Screen name="Editor" component={Editor} options={EDITOR} />
+      <Stack.Screen name="Scan" component={Scan} />
     </Stack.Navigator>
   );
 }

@@ -8,7 +8,8 @@ export function createContext(source, relationships, readBlocks) {
     source,
     relationships,
     readBlocks,
-    runMarks: new Map(),
+    knownRuns: new Map(),
+    noteCounts: {footnote: 0, endnote: 0, comment: 0},
     // The complex fields that are open here, outermost first. They can span paragraphs.
     fields: [],
     // The innermost content control around the blocks being read.

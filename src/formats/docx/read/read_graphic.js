@@ -1,44 +1,71 @@
-import {nodes} from '../../document/schema';
+import {nodes, schema, withAttrs} from '../../document/schema';
 import {child, descendant, descendants} from '../../xml/query';
-import {EMU_PER_POINT, pointsOf} from '../units';
 import {asShown, rangeOf, sealedContext} from './context';
+import {frameOf, picturesIn} from './read_picture';
 
-const KINDS = {'c:chart': 'chart', 'dgm:relIds': 'diagram'};
+const KINDS = {
+  'c:chart': 'chart',
+  'dgm:relIds': 'diagram',
+  'w:txbxContent': 'textbox',
+};
 
-function kindOf(graphic) {
+const isRule = (graphic, {width, height}) =>
+  descendant(graphic, 'v:rect')?.attrs['o:hr'] || (width > 36 && height < 4);
+
+function kindOf(graphic, frame, pictures) {
   const telling = Object.keys(KINDS).find(name => descendant(graphic, name));
-  return KINDS[telling] ?? (graphic.name === 'w:object' ? 'object' : 'shape');
+  if (telling || graphic.name === 'w:object') {
+    return KINDS[telling] ?? 'object';
+  }
+  if (
+    pictures.length === 1 &&
+    !['wps:wsp', 'v:group'].some(name => descendant(graphic, name))
+  ) {
+    return 'picture';
+  }
+  return isRule(graphic, frame) ? 'rule' : 'shape';
 }
 
-function pictureAttrs(graphic, {relationships}) {
-  const picture = child(descendant(graphic, 'a:graphicData'), 'pic:pic');
-  const extent = descendant(graphic, 'wp:extent')?.attrs;
-  const id = descendant(picture, 'a:blip')?.attrs['r:embed'];
-  return (
-    picture && {
-      part: relationships.get(id)?.part ?? null,
-      width: pointsOf(extent?.cx, EMU_PER_POINT),
-      height: pointsOf(extent?.cy, EMU_PER_POINT),
-      description: descendant(graphic, 'wp:docPr')?.attrs.descr ?? '',
-    }
+function shownIn(graphic, pictures, context) {
+  const boxed = descendants(graphic, 'w:txbxContent').flatMap(
+    box => box.children,
   );
+  const blocks = context.readBlocks(boxed, sealedContext(context));
+  const drawable = pictures.filter(picture => picture.attrs.part);
+  return blocks.length > 0 && drawable.length > 0
+    ? [nodes.paragraph.create(null, drawable), ...blocks]
+    : [...drawable, ...blocks];
 }
 
 /** Reads a drawing of any kind: a picture if that is all it is, or else a chip. */
 export function readGraphic(element, context) {
   const graphic = child(element, 'mc:Choice') ?? element;
   const sourceXmlRef = rangeOf(element);
-  const boxed = descendants(graphic, 'w:txbxContent').flatMap(
-    box => box.children,
-  );
-  const picture = boxed.length === 0 && pictureAttrs(graphic, context);
-  if (picture) {
-    return nodes.picture.create({sourceXmlRef, ...picture});
+  // Word writes an emoji as a choice, with the character itself as the fallback.
+  const character = child(child(element, 'mc:Fallback'), 'w:t')?.text;
+  if (character) {
+    return nodes.symbol.create({
+      xml: context.source.slice(...sourceXmlRef),
+      character,
+    });
   }
+  const frame = frameOf(graphic);
+  const pictures = picturesIn(graphic, context);
+  const kind = kindOf(graphic, frame, pictures);
+  if (kind === 'picture' && pictures[0].attrs.part) {
+    const {descr = pictures[0].attrs.description} =
+      descendant(graphic, 'wp:docPr')?.attrs ?? {};
+    return withAttrs(pictures[0], {sourceXmlRef, description: descr, ...frame});
+  }
+  const wordArt = descendant(graphic, 'v:textpath')?.attrs.string;
+  const shown = wordArt
+    ? [schema.text(wordArt)]
+    : shownIn(graphic, pictures, context);
   return nodes.chip.create({
     sourceXmlRef,
     inRun: true,
-    kind: boxed.length > 0 ? 'textbox' : kindOf(graphic),
-    shown: asShown(context.readBlocks(boxed, sealedContext(context))),
+    kind,
+    frame,
+    shown: asShown(shown),
   });
 }

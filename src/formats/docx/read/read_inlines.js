@@ -1,4 +1,5 @@
 import {Mark} from 'prosemirror-model';
+import {isMarker} from '../../document/chips';
 import {marks, nodes, schema} from '../../document/schema';
 import {child, descendants} from '../../xml/query';
 import {asShown, rangeOf} from './context';
@@ -123,6 +124,9 @@ export function readInlines(elements, around, context) {
       do {
         shown.push(...readInline(elements[index++], Mark.none, inside));
       } while (context.fields.length > 0 && index < elements.length);
+      if (field.formValue && shown.every(isMarker)) {
+        shown.push(schema.text(field.formValue));
+      }
       const {end} = elements[index - 1];
       const detail = field.instruction.trim();
       content.push(

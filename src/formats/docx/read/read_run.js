@@ -1,7 +1,10 @@
+import {Mark} from 'prosemirror-model';
 import {marks, nodes, schema} from '../../document/schema';
-import {child, descendants} from '../../xml/query';
-import {elementXml} from '../../xml/write_xml';
+import {child, descendants, isTrue} from '../../xml/query';
+import {elementXml, escapeText, tag} from '../../xml/write_xml';
+import {fromSymbolFont, isSymbolFont} from '../symbol_fonts';
 import {asShown, attributesOf, rangeOf} from './context';
+import {followField} from './read_field';
 import {readGraphic} from './read_graphic';
 
 function readText({attrs, text}) {
@@ -18,8 +21,16 @@ const marker = element =>
 const chip = (element, attrs) =>
   nodes.chip.create({sourceXmlRef: rangeOf(element), inRun: true, ...attrs});
 
-const reference = kind => element =>
-  chip(element, {kind, detail: element.attrs['w:id'] ?? null});
+const reference =
+  kind =>
+  (element, {noteCounts}) =>
+    chip(element, {
+      kind,
+      detail: element.attrs['w:id'] ?? null,
+      number: isTrue(element.attrs['w:customMarkFollows'])
+        ? null
+        : ++noteCounts[kind],
+    });
 
 const readTab = element => nodes.tab.create({xml: elementXml(element)});
 
@@ -32,24 +43,25 @@ function readBreak(element) {
 }
 
 const symbol = (element, character) =>
-  nodes.symbol.create({
-    xml: elementXml(element),
-    character,
-    font: element.attrs['w:font'] ?? null,
-  });
+  nodes.symbol.create({xml: elementXml(element), character});
+
+function readSymbol(element) {
+  const character = String.fromCharCode(parseInt(element.attrs['w:char'], 16));
+  return symbol(element, fromSymbolFont(element.attrs['w:font'], character));
+}
+
+/** Text in a font such as Wingdings stands for other characters than its own. */
+const asSymbols = (text, font) =>
+  Array.from(text, character =>
+    nodes.symbol.create({
+      xml: tag('w:t', {'xml:space': 'preserve'}, escapeText(character)),
+      character: fromSymbolFont(font, character),
+    }),
+  );
 
 function readRuby(element) {
   const base = descendants(child(element, 'w:rubyBase'), 'w:t');
   return chip(element, {shown: asShown(base.map(readText).filter(Boolean))});
-}
-
-function followField({attrs}, {fields}) {
-  const type = attrs['w:fldCharType'];
-  if (type === 'begin') {
-    fields.push('instruction');
-  } else if (fields.pop() && type === 'separate') {
-    fields.push('result');
-  }
 }
 
 function readInstruction(element, {fieldChip}) {
@@ -68,8 +80,7 @@ const HANDLERS = {
   'w:ptab': readTab,
   'w:br': readBreak,
   'w:cr': readBreak,
-  'w:sym': element =>
-    symbol(element, String.fromCharCode(parseInt(element.attrs['w:char'], 16))),
+  'w:sym': readSymbol,
   'w:noBreakHyphen': element => symbol(element, '\u2011'),
   'w:softHyphen': element => symbol(element, '\u00ad'),
   'w:drawing': readGraphic,
@@ -87,28 +98,32 @@ const HANDLERS = {
   'w:lastRenderedPageBreak': nothing,
 };
 
-function marksOf(run, around, {propsOf, runMarks}) {
+/** What a run's own tag and props come to. Runs that are alike share the answer. */
+function describeRun(run, {propsOf, knownRuns}) {
   const settings = child(run, 'w:rPr');
   const props = propsOf(settings);
   const attributes = attributesOf(run, settings);
   const key = attributes + props;
-  if (!key) {
-    return around;
+  if (!knownRuns.has(key)) {
+    const font = child(settings, 'w:rFonts')?.attrs['w:ascii'];
+    knownRuns.set(key, {
+      ownMarks: key ? [marks.run.create({props, attributes})] : Mark.none,
+      symbolFont: isSymbolFont(font) && font,
+    });
   }
-  if (!runMarks.has(key)) {
-    runMarks.set(key, [marks.run.create({props, attributes})]);
-  }
-  const own = runMarks.get(key);
-  return around.length > 0 ? [...around, ...own] : own;
+  return knownRuns.get(key);
 }
 
 export function readRun(run, around, context) {
-  const markSet = marksOf(run, around, context);
+  const {ownMarks, symbolFont} = describeRun(run, context);
+  const markSet = around.length > 0 ? [...around, ...ownMarks] : ownMarks;
   const content = [];
   for (const element of run.children) {
     const node = (HANDLERS[element.name] ?? marker)(element, context);
     if (node && !context.fields.includes('instruction')) {
-      content.push(node.mark(markSet));
+      const pieces =
+        symbolFont && node.isText ? asSymbols(node.text, symbolFont) : [node];
+      pieces.forEach(piece => content.push(piece.mark(markSet)));
     }
   }
   return content;

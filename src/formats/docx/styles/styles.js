@@ -8,39 +8,34 @@ import {
   isTrue,
   valueOf,
 } from '../../xml/query';
-import {byName, readProps} from '../props';
+import {readProps} from '../props';
 import {pointsOf} from '../units';
 import {BUILT_IN_STYLES} from './built_in_styles';
+import {cascade, layersOf} from './cascade';
+import {kindOfLevel, Numbering} from './numbering';
+import {Theme} from './theme';
 
-// These are inherited attribute by attribute; any other property is replaced whole.
-const MERGED = new Set(['w:spacing', 'w:ind', 'w:rFonts', 'w:lang']);
-
-function cascade(layers) {
-  const resolved = {};
-  for (const element of layers.flatMap(Object.values)) {
-    const inherited = MERGED.has(element.name) && resolved[element.name];
-    resolved[element.name] = inherited
-      ? {...element, attrs: {...inherited.attrs, ...element.attrs}}
-      : element;
-  }
-  return resolved;
-}
-
-const layerOf = (element, name) => byName(child(element, name)?.children);
 const idOf = style => style?.attrs['w:styleId'];
+
+const unless = (none, value) => (value === none ? null : (value ?? null));
 
 /** A file's styles, and what they make of a paragraph's or a run's props. */
 export class Styles {
-  constructor(root) {
-    const own = childrenNamed(root, 'w:style');
-    this.defaults = child(root, 'w:docDefaults');
+  /** Takes the roots of the parts that a file has. */
+  constructor({styles, numbering, theme} = {}) {
+    const own = childrenNamed(styles, 'w:style');
+    const defaultOf = type =>
+      idOf(
+        own.find(
+          ({attrs}) => attrs['w:type'] === type && isTrue(attrs['w:default']),
+        ),
+      );
+    this.numbering = new Numbering(numbering);
+    this.theme = new Theme(theme);
+    this.defaults = child(styles, 'w:docDefaults')?.children ?? [];
     this.ownIds = new Set(own.map(idOf));
-    this.bodyStyle = idOf(
-      own.find(
-        ({attrs}) =>
-          attrs['w:type'] === 'paragraph' && isTrue(attrs['w:default']),
-      ),
-    );
+    this.bodyStyle = defaultOf('paragraph');
+    this.tableStyle = defaultOf('table');
     const builtIn = [...BUILT_IN_STYLES]
       .filter(([id]) => !this.ownIds.has(id))
       .map(([, xml]) => parseXml(xml(this.bodyStyle)));
@@ -49,13 +44,11 @@ export class Styles {
     );
   }
 
+  nameOf = id => childValue(this.byId.get(id), 'w:name')?.toLowerCase();
+
   /** The id of a style such as "heading 1". Ids differ by language; names do not. */
   idNamed = memoize(name =>
-    idOf(
-      [...this.byId.values()].find(
-        style => childValue(style, 'w:name')?.toLowerCase() === name,
-      ),
-    ),
+    [...this.byId.keys()].find(id => this.nameOf(id) === name),
   );
 
   /** A style and those that it is based on, the most basic first. */
@@ -69,16 +62,27 @@ export class Styles {
     return chain;
   }
 
-  paragraphStyle = props =>
-    valueOf(readProps(props)['w:pStyle']) ?? this.bodyStyle;
+  paragraphStyle(props) {
+    const id = valueOf(readProps(props)['w:pStyle']);
+    return id && this.byId.has(id) ? id : this.bodyStyle;
+  }
 
-  /** A paragraph's properties by name, with all that it inherits. */
+  /** All that a paragraph inherits from. `tableStyles` are those of the cell that it is in. */
+  inherited = (props, tableStyles = []) => [
+    ...this.defaults,
+    ...tableStyles,
+    ...this.chain(this.paragraphStyle(props)),
+  ];
+
+  /** A paragraph's properties by name, apart from what its table and its list add. */
   paragraph = memoize(props =>
+    cascade([...layersOf(this.inherited(props), 'w:pPr'), readProps(props)]),
+  );
+
+  /** What a run says for itself, through its character style or directly. */
+  ownRun = memoize(props =>
     cascade([
-      ...[
-        child(this.defaults, 'w:pPrDefault'),
-        ...this.chain(this.paragraphStyle(props)),
-      ].map(style => layerOf(style, 'w:pPr')),
+      ...layersOf(this.chain(valueOf(readProps(props)['w:rStyle'])), 'w:rPr'),
       readProps(props),
     ]),
   );
@@ -87,12 +91,8 @@ export class Styles {
   run = memoize(
     (paragraphProps, runProps) =>
       cascade([
-        ...[
-          child(this.defaults, 'w:rPrDefault'),
-          ...this.chain(this.paragraphStyle(paragraphProps)),
-          ...this.chain(valueOf(readProps(runProps)['w:rStyle'])),
-        ].map(style => layerOf(style, 'w:rPr')),
-        readProps(runProps),
+        ...layersOf(this.inherited(paragraphProps), 'w:rPr'),
+        this.ownRun(runProps),
       ]),
     (paragraphProps, runProps) => `${paragraphProps}\0${runProps}`,
   );
@@ -100,7 +100,6 @@ export class Styles {
   /** How a run is formatted, in the terms that `runChanges` takes. */
   runFormat(paragraphProps, runProps) {
     const run = this.run(paragraphProps, runProps);
-    const unless = (none, value) => (value === none ? null : (value ?? null));
     return {
       bold: isOn(run['w:b']),
       italic: isOn(run['w:i']),
@@ -113,13 +112,29 @@ export class Styles {
 
   /** 1 to 9 for a heading, and 0 for body text. */
   headingLevel = memoize(props => {
-    const name = childValue(
-      this.byId.get(this.paragraphStyle(props)),
-      'w:name',
-    );
+    const name = this.nameOf(this.paragraphStyle(props));
     const level =
-      Number(/^heading (\d)$/i.exec(name)?.[1]) ||
+      Number(/^heading (\d)$/.exec(name)?.[1]) ||
       Number(valueOf(this.paragraph(props)['w:outlineLvl'])) + 1;
     return level <= 9 ? level : 0;
   });
+
+  /** A paragraph's place in a list, as `{list, depth, level, kind}`, if it is in one. */
+  listItem({props, newList}) {
+    const settings = this.paragraph(props)['w:numPr'];
+    const list =
+      settings && this.numbering.list(childValue(settings, 'w:numId'), newList);
+    if (!list) {
+      return null;
+    }
+    const style = this.paragraphStyle(props);
+    const styleDepth = list.levels.findIndex(
+      level => style && level?.style === style,
+    );
+    const depth = Number(
+      childValue(settings, 'w:ilvl') ?? Math.max(styleDepth, 0),
+    );
+    const level = list.levels[depth];
+    return level ? {list, depth, level, kind: kindOfLevel(level)} : null;
+  }
 }

@@ -1,13 +1,15 @@
 import {tag} from '../../xml/write_xml';
 import {EMU_PER_POINT} from '../units';
 
+const emuSize = ({width, height}) => ({
+  cx: Math.round(width * EMU_PER_POINT),
+  cy: Math.round(height * EMU_PER_POINT),
+});
+
 function newDrawing(attrs, {additions, namespaces: {a, pic, r, wp}}) {
   const id = additions.nextDrawingId();
   const name = `Picture ${id}`;
-  const size = {
-    cx: Math.round(attrs.width * EMU_PER_POINT),
-    cy: Math.round(attrs.height * EMU_PER_POINT),
-  };
+  const size = emuSize(attrs);
   const image = tag('a:blip', {
     'xmlns:r': r,
     'r:embed': additions.embed(attrs),
@@ -29,7 +31,32 @@ function newDrawing(attrs, {additions, namespaces: {a, pic, r, wp}}) {
   return tag('w:drawing', {}, tag('wp:inline', {'xmlns:wp': wp}, content));
 }
 
-export const writePicture = ({attrs}, file) =>
-  attrs.sourceXmlRef
-    ? file.source.slice(...attrs.sourceXmlRef)
-    : newDrawing(attrs, file);
+function resized(xml, attrs) {
+  const size = emuSize(attrs);
+  return xml
+    .replace(/<\w+:ext(ent)?\s[^>]*>/g, extent =>
+      extent.replace(
+        /\b(c[xy])=(["'])\d+\2/g,
+        (_, name) => `${name}="${size[name]}"`,
+      ),
+    )
+    .replace(
+      /(["';]\s*)(width|height):[^;"']+/g,
+      (_, before, name) => `${before}${name}:${attrs[name]}pt`,
+    );
+}
+
+const renumbered = (xml, {additions}) =>
+  xml.replace(
+    /(:docPr\b[^>]*?\sid=["'])\d+/,
+    (_, before) => before + additions.nextDrawingId(),
+  );
+
+export function writePicture({attrs}, file) {
+  if (!attrs.sourceXmlRef) {
+    return newDrawing(attrs, file);
+  }
+  const source = file.source.slice(...attrs.sourceXmlRef);
+  const xml = attrs.isResized ? resized(source, attrs) : source;
+  return attrs.isCopy ? renumbered(xml, file) : xml;
+}

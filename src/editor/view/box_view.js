@@ -1,15 +1,20 @@
-/** How each group's real height compared with its estimate, when it was last drawn. */
+/** How each node's real height compared with its estimate, when it was last drawn. */
 const corrections = new WeakMap();
 
+const sizeOf = (node, scale) =>
+  `--blocks:${node.childCount * scale};--characters:${node.nodeSize * scale}`;
+
 /**
- * A group is drawn only while it has the decoration that asks for it. Otherwise it is an
- * empty box, whose height the style sheet estimates from its counts at any zoom and width.
+ * A group or a table row is drawn only while it has a decoration. Otherwise it is an empty
+ * box, whose height the style sheet estimates from its counts at any zoom and width.
  */
-export class GroupView {
-  constructor(node, _view, _getPos, decorations) {
-    this.dom = document.createElement('div');
+export class BoxView {
+  constructor(tagName, node, decorations) {
+    this.dom = document.createElement(tagName);
     this.contentDOM = decorations.length > 0 ? this.dom : null;
-    this.dom.className = this.contentDOM ? 'group' : 'group far';
+    this.dom.className = this.contentDOM
+      ? node.type.name
+      : `${node.type.name} far`;
     this.update(node, decorations);
   }
 
@@ -25,18 +30,16 @@ export class GroupView {
   }
 }
 
-const sizeOf = (group, scale) =>
-  `--blocks:${group.childCount * scale};--characters:${group.nodeSize * scale}`;
+const heightOf = element => element.getBoundingClientRect().height;
 
-/** Remembers drawn groups' heights, so that their boxes will take the same room. */
+/** Remembers the heights of drawn `{node, dom}`s, so that their boxes will take the same room. */
 export function rememberHeights(drawn) {
   const probes = drawn.map(({node}) => {
     const probe = document.createElement('div');
-    probe.className = 'group far probe';
+    probe.className = 'far probe';
     probe.style.cssText = sizeOf(node, 1);
     return document.body.appendChild(probe);
   });
-  const heightOf = element => element.getBoundingClientRect().height;
   drawn.forEach(({node, dom}, index) =>
     corrections.set(node, heightOf(dom) / heightOf(probes[index]) || 1),
   );

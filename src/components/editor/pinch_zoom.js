@@ -1,0 +1,81 @@
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import {
+  GestureDetector,
+  useNativeGesture,
+  usePinchGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useStore} from '../../stores/context';
+import {SPACE, themedStyles} from '../../theme';
+import Label from '../text/label';
+
+const Percent = observer(() => (
+  <Label type="strong" color="ground">
+    {useStore().zoom.percent}%
+  </Label>
+));
+
+/** Turns a pinch on the document into its text size, and shows that size while it lasts. */
+export default function PinchZoom({children}) {
+  const {beginPinch, pinch, endPinch} = useStore().zoom;
+  const styles = useStyles();
+  const opacity = useSharedValue(0);
+  const scrolling = useNativeGesture({});
+  const pinching = usePinchGesture({
+    simultaneousWith: scrolling,
+    onActivate: ({focalX, focalY}) => {
+      'worklet';
+      opacity.set(1);
+      scheduleOnRN(beginPinch, focalX, focalY);
+    },
+    onUpdate: ({scale}) => {
+      'worklet';
+      scheduleOnRN(pinch, scale);
+    },
+    onDeactivate: () => {
+      'worklet';
+      opacity.set(withDelay(600, withTiming(0)));
+      scheduleOnRN(endPinch);
+    },
+  });
+  const fading = useAnimatedStyle(() => ({opacity: opacity.get()}));
+
+  return (
+    <GestureDetector gesture={pinching} touchAction="pan-y" userSelect="auto">
+      <View collapsable={false} style={styles.fill}>
+        <GestureDetector
+          gesture={scrolling}
+          touchAction="pan-y"
+          userSelect="auto">
+          <View collapsable={false} style={styles.fill}>
+            {children}
+          </View>
+        </GestureDetector>
+        <Animated.View aria-hidden style={[styles.badge, fading]}>
+          <Percent />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  fill: {flex: 1},
+  badge: {
+    position: 'absolute',
+    top: SPACE.large,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.large,
+    paddingVertical: 6,
+    borderRadius: 20,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,23 @@
+import {drawNearScreen, measureRoom} from '../plugins/near_screen';
+import {rectAt} from './reveal';
+
+/** Notes which text is at a point on the screen, and how far down its line the point is. */
+export function anchorAt(view, {x, y}) {
+  const pos = view.posAtCoords({left: x, top: y})?.pos ?? 0;
+  const {top, bottom} = rectAt(view, pos);
+  const share = Math.min(Math.max((y - top) / (bottom - top), 0), 1) || 0;
+  return {pos, share, y: top + share * (bottom - top)};
+}
+
+/** Sets the size of all text, and scrolls so that the anchor's text stays where it was. */
+export function applyZoom(view, zoom, anchor) {
+  document.documentElement.style.setProperty('--zoom', zoom);
+  if (view) {
+    measureRoom(view);
+  }
+  if (anchor) {
+    const {top, bottom} = rectAt(view, anchor.pos);
+    window.scrollBy(0, top + anchor.share * (bottom - top) - anchor.y);
+    drawNearScreen(view);
+  }
+}

@@ -1,0 +1,24 @@
+import {child, childrenNamed, childValue, isOn, valueOf} from '../../xml/query';
+
+/** A form's check box or drop-down has no result: its value is among its settings. */
+function formValue(settings) {
+  const box = child(settings, 'w:checkBox');
+  const list = child(settings, 'w:ddList');
+  if (box) {
+    return isOn(child(box, 'w:checked') ?? child(box, 'w:default')) ? '☒' : '☐';
+  }
+  const index =
+    childValue(list, 'w:result') ?? childValue(list, 'w:default') ?? 0;
+  return valueOf(childrenNamed(list, 'w:listEntry')[index]);
+}
+
+/** Keeps track of the complex fields that are open, at each w:fldChar. */
+export function followField(element, {fields, fieldChip}) {
+  const type = element.attrs['w:fldCharType'];
+  if (type === 'begin') {
+    fields.push('instruction');
+    fieldChip.formValue ??= formValue(child(element, 'w:ffData'));
+  } else if (fields.pop() && type === 'separate') {
+    fields.push('result');
+  }
+}

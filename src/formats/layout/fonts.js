@@ -1,0 +1,35 @@
+/** The bundled fonts, each with the names that it stands in for and its single line spacing. */
+const FONTS = [
+  {
+    family: 'Cousine',
+    generic: 'monospace',
+    leading: 1.133,
+    names: /courier|consolas|mono\b|menlo|monaco|console|code/i,
+  },
+  {
+    family: 'Carlito',
+    generic: 'sans-serif',
+    leading: 1.221,
+    names: /calibri|carlito|candara|corbel|aptos|gill/i,
+  },
+  {
+    family: 'Caladea',
+    generic: 'serif',
+    leading: 1.172,
+    names: /cambria|caladea|georgia|constantia|bookman/i,
+  },
+  {
+    family: 'Tinos',
+    generic: 'serif',
+    leading: 1.15,
+    names:
+      /times|tinos|roman|garamond|antiqua|palatino|baskerville|schoolbook|minion|mincho|simsun|^(?!.*sans).*serif/i,
+  },
+  {family: 'Arimo', generic: 'sans-serif', leading: 1.15, names: /^/},
+];
+
+/** The declarations for the bundled font that is nearest to one that a file names. */
+export function font(name) {
+  const {family, generic, leading} = FONTS.find(({names}) => names.test(name));
+  return {'font-family': `${family},${generic}`, '--leading': String(leading)};
+}

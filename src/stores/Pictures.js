@@ -1,0 +1,19 @@
+import {store} from './store';
+
+export default store('Pictures').actions(self => ({
+  async insertFromLibrary() {
+    const {banner, page} = self.root;
+    try {
+      const photo = await self.env.device.pickPhoto();
+      if (photo) {
+        await page.call('insertPhoto', photo);
+      }
+    } catch (error) {
+      banner.show({
+        tone: 'error',
+        title: 'Couldn’t insert the picture',
+        message: error.message,
+      });
+    }
+  },
+}));
