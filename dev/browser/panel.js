@@ -1,5 +1,7 @@
 import {useWindowDimensions} from 'react-native';
 import {CameraSwitch} from './camera';
+import {OfflineSwitch} from './network';
+import {SERVICE_STAND_INS} from './services';
 
 const STAND_INS = [
   'Files: a disk in this browser. Each save also downloads.',
@@ -12,9 +14,10 @@ export function Panel() {
     useWindowDimensions().width > 500 && (
       <>
         <CameraSwitch />
+        <OfflineSwitch />
         <h2>Stand-ins in use</h2>
         <ul>
-          {STAND_INS.map(standIn => (
+          {[...STAND_INS, ...SERVICE_STAND_INS].map(standIn => (
             <li key={standIn}>{standIn}</li>
           ))}
         </ul>

@@ -6,6 +6,7 @@ import {cropPhoto} from './crop';
 import {documents} from './documents';
 import {files} from './files';
 import {Menu} from './menu';
+import {watchConnection} from './network';
 import {PageView} from './page_view';
 import {leftoverPhotos, pickPhoto} from './photos';
 import {recognizeLines} from './recognition';
@@ -25,6 +26,7 @@ export const device = {
   recognizeLines,
   storage: AsyncStorage,
   toast,
+  watchConnection,
   Menu,
   PageView,
   SystemSymbol,

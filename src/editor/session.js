@@ -1,3 +1,4 @@
+import {spotlight} from './plugins/spotlight';
 import {statusReporter} from './plugins/status';
 import {createState} from './state';
 import {Transfers} from './transfers';
@@ -16,7 +17,7 @@ export class Session {
   show(file) {
     this.view?.destroy();
     this.file = file;
-    const plugins = [...viewPlugins(this), statusReporter(this)];
+    const plugins = [...viewPlugins(this), spotlight(), statusReporter(this)];
     this.view = createView(this, createState(file, plugins));
   }
 }

@@ -1,16 +1,23 @@
 import mapValues from 'lodash-es/mapValues';
 import {flow, types} from 'mobx-state-tree';
+import AiRequests from './AiRequests';
+import Allowance from './Allowance';
+import Assistant from './Assistant';
 import Banner from './Banner';
+import Describing from './Describing';
 import Dialogs from './Dialogs';
 import Editor from './Editor';
 import Explanations from './Explanations';
+import Gate from './Gate';
 import Links from './Links';
+import Network from './Network';
 import Opening from './Opening';
 import Page from './Page';
 import Pictures from './Pictures';
 import Recents from './Recents';
 import Recognition from './Recognition';
 import Recovery from './Recovery';
+import Reports from './Reports';
 import Saving from './Saving';
 import Scan from './Scan';
 import Settings from './Settings';
@@ -20,17 +27,24 @@ import Writing from './Writing';
 import Zoom from './Zoom';
 
 const STORES = {
+  aiRequests: AiRequests,
+  allowance: Allowance,
+  assistant: Assistant,
   banner: Banner,
+  describing: Describing,
   dialogs: Dialogs,
   editor: Editor,
   explanations: Explanations,
+  gate: Gate,
   links: Links,
+  network: Network,
   opening: Opening,
   page: Page,
   pictures: Pictures,
   recents: Recents,
   recovery: Recovery,
   recognition: Recognition,
+  reports: Reports,
   saving: Saving,
   scan: Scan,
   settings: Settings,

@@ -155,6 +155,9 @@ export function memoryDevice({disk = memoryDisk(), ...overrides} = {}) {
     openUrl: async url => user.urls.push(url),
     pickPhoto: async () => user.photos.shift() ?? null,
     toast: message => user.toasts.push(message),
+    watchConnection(listener) {
+      user.goesOnline = listener;
+    },
     ...overrides,
   };
 }

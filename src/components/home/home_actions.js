@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {SPACE} from '../../theme';
@@ -7,6 +8,7 @@ import ActionTile from './action_tile';
 
 export default function HomeActions() {
   const {opening, scan} = useStore();
+  const navigation = useNavigation();
   return (
     <View style={styles.actions}>
       <Button
@@ -23,6 +25,11 @@ export default function HomeActions() {
           onPress={() => opening.openNew()}
         />
         <ActionTile icon="scan" label="Scan" onPress={() => scan.open()} />
+        <ActionTile
+          icon="assistant"
+          label="Describe"
+          onPress={() => navigation.navigate('Describe')}
+        />
       </Row>
     </View>
   );

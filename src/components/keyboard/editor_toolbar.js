@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {SPACE, themedStyles} from '../../theme';
+import AssistantButton from '../assistant/assistant_button';
 import ContextBar from './context_bar';
 import HideKeyboardButton from './hide_keyboard_button';
 import ToolButton from './tool_button';
@@ -43,6 +44,7 @@ export default observer(function EditorToolbar() {
           )}
         </ScrollView>
         <HideKeyboardButton />
+        <AssistantButton />
       </View>
     </View>
   );

@@ -12,11 +12,16 @@ import Label from '../text/label';
 const SPRING = {damping: 50, stiffness: 620, mass: 1};
 const BACKDROP = {'aria-hidden': true, tabIndex: -1};
 
-/** The frame of every bottom sheet. `header` and `footer` stay put while `children` scroll. */
+/**
+ * The frame of every bottom sheet. `header` and `footer` stay put while `children` scroll.
+ * A `tall` one keeps its height, whatever it holds.
+ */
 export default observer(function Sheet({
   title,
   header,
   footer,
+  tall,
+  scrollProps,
   children,
   ...props
 }) {
@@ -36,7 +41,7 @@ export default observer(function Sheet({
       disableElevation
       openAnimationConfig={SPRING}
       backdropProps={BACKDROP}
-      containerStyle={styles.sheet}
+      containerStyle={[styles.sheet, tall && styles.tall]}
       indicatorStyle={styles.handle}
       ExtraOverlayComponent={
         dialogs.current && (
@@ -59,7 +64,8 @@ export default observer(function Sheet({
         {header}
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={styles.content}
+          {...scrollProps}>
           {children}
         </ScrollView>
         {footer}
@@ -74,8 +80,9 @@ const useStyles = themedStyles(colors => ({
     borderTopRightRadius: 20,
     backgroundColor: colors.raised,
   },
+  tall: {height: '88%'},
   handle: {width: 36, height: 5, backgroundColor: colors.line},
-  column: {...COLUMN, flexShrink: 1},
+  column: {...COLUMN, flexGrow: 1, flexShrink: 1},
   top: {paddingLeft: SPACE.large, paddingRight: SPACE.tiny},
   title: {flex: 1},
   content: {gap: SPACE.small, padding: SPACE.large, paddingTop: SPACE.small},

@@ -14,3 +14,7 @@ registerSheet('table', TableSheet);
 registerSheet('text-color', TextColorSheet);
 registerSheet('text-size', TextSizeSheet);
 registerSheet('zoom', ZoomSheet);
+import AssistantSheet from '../assistant/assistant_sheet';
+
+// Every bottom sheet is registered here, and shown by its name.
+registerSheet('assistant', AssistantSheet);

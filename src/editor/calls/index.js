@@ -1,4 +1,5 @@
 import {appearanceCalls} from './appearance';
+import {assistantCalls} from './assistant';
 import {editingCalls} from './editing';
 import {fileCalls} from './files';
 import {scanningCalls} from './scanning';
@@ -8,6 +9,7 @@ import {transferCalls} from './transfers';
 /** Everything that the app can ask of the page. */
 export const createCalls = session => ({
   ...appearanceCalls(session),
+  ...assistantCalls(session),
   ...editingCalls(session),
   ...fileCalls(session),
   ...scanningCalls(session),

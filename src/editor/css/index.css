@@ -4,3 +4,4 @@
 @import './text.css';
 @import './tables.css';
 @import './objects.css';
+@import './spotlight.css';

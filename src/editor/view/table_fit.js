@@ -16,6 +16,10 @@ const PROSE = {letters: 60, needs: 12};
 const LONGEST_WORD = 13;
 const OBJECT_WIDTH = 45;
 
+/** A long table is drawn row by row, as the document is group by group. */
+export const isLongTable = node =>
+  node.type === nodes.table && node.childCount > MOST_ROWS_DRAWN_WHOLE;
+
 function needOf(cell, styles) {
   const needs = paragraphsIn(cell).map(({node}) => {
     const text = visibleText(node).trim();

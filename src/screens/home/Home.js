@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
+import AdBanner from '../../components/ads/ad_banner';
 import HomeActions from '../../components/home/home_actions';
 import RecentsList from '../../components/home/recents_list';
 import Screen from '../../components/layout/screen';
@@ -11,6 +12,7 @@ export default function Home({navigation}) {
   return (
     <Screen>
       <RecentsList header={<HomeActions />} />
+      <AdBanner />
     </Screen>
   );
 }

@@ -2,10 +2,13 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import BackButton from '../../components/header/back_button';
 import DocumentTitle from '../../components/header/document_title';
 import DocumentMenu from '../../components/menu/document_menu';
+import SettingsButton from '../../components/settings/settings_button';
 import {TYPE} from '../../theme';
+import Describe from '../describe/Describe';
 import Editor from '../editor/Editor';
 import Home from '../home/Home';
 import Scan from '../scan/Scan';
+import {settingsScreens} from './settings_screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -19,6 +22,7 @@ const EVERY_SCREEN = {
 const HOME = {
   title: 'Deckle',
   headerLeft: undefined,
+  headerRight: () => <SettingsButton />,
   headerTitleStyle: TYPE.title,
 };
 
@@ -34,6 +38,8 @@ export default function MainStack() {
       <Stack.Screen name="Home" component={Home} options={HOME} />
       <Stack.Screen name="Editor" component={Editor} options={EDITOR} />
       <Stack.Screen name="Scan" component={Scan} />
+      <Stack.Screen name="Describe" component={Describe} />
+      {settingsScreens(Stack)}
     </Stack.Navigator>
   );
 }
