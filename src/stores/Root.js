@@ -11,6 +11,7 @@ import Explanations from './Explanations';
 import Gate from './Gate';
 import Links from './Links';
 import Network from './Network';
+import OnDevice from './OnDevice';
 import Opening from './Opening';
 import Page from './Page';
 import Pictures from './Pictures';
@@ -38,6 +39,7 @@ const STORES = {
   gate: Gate,
   links: Links,
   network: Network,
+  onDevice: OnDevice,
   opening: Opening,
   page: Page,
   pictures: Pictures,

@@ -4,6 +4,7 @@ import {editingCalls} from './editing';
 import {fileCalls} from './files';
 import {scanningCalls} from './scanning';
 import {signingCalls} from './signing';
+import {onDeviceCalls} from './on_device';
 import {transferCalls} from './transfers';
 
 /** Everything that the app can ask of the page. */
@@ -14,5 +15,6 @@ export const createCalls = session => ({
   ...fileCalls(session),
   ...scanningCalls(session),
   ...signingCalls(session),
+  ...onDeviceCalls(session),
   ...transferCalls(session),
 });
