@@ -1,4 +1,5 @@
 import {registerSheet} from 'react-native-actions-sheet';
+import AssistantSheet from '../assistant/assistant_sheet';
 import {HighlightSheet, TextColorSheet} from './colors';
 import LinkSheet from './link';
 import SignatureSheet from './signature_sheet';
@@ -14,7 +15,6 @@ registerSheet('table', TableSheet);
 registerSheet('text-color', TextColorSheet);
 registerSheet('text-size', TextSizeSheet);
 registerSheet('zoom', ZoomSheet);
-import AssistantSheet from '../assistant/assistant_sheet';
 
 // Every bottom sheet is registered here, and shown by its name.
 registerSheet('assistant', AssistantSheet);

@@ -2,9 +2,9 @@ import {appearanceCalls} from './appearance';
 import {assistantCalls} from './assistant';
 import {editingCalls} from './editing';
 import {fileCalls} from './files';
+import {onDeviceCalls} from './on_device';
 import {scanningCalls} from './scanning';
 import {signingCalls} from './signing';
-import {onDeviceCalls} from './on_device';
 import {transferCalls} from './transfers';
 
 /** Everything that the app can ask of the page. */
