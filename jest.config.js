@@ -1,4 +1,4 @@
-const ES_MODULES = ['birpc', 'lodash-es', 'nanoid', 'stemmer'];
+const ES_MODULES = ['birpc', 'iconv-lite', 'lodash-es', 'nanoid', 'stemmer'];
 
 const project = (displayName, settings) => ({
   displayName,
