@@ -8,7 +8,9 @@ import Describing from './Describing';
 import Dialogs from './Dialogs';
 import Editor from './Editor';
 import Explanations from './Explanations';
+import FormPhoto from './FormPhoto';
 import Gate from './Gate';
+import Invoices from './Invoices';
 import Links from './Links';
 import Network from './Network';
 import OnDevice from './OnDevice';
@@ -24,6 +26,7 @@ import Scan from './Scan';
 import Settings from './Settings';
 import Sharing from './Sharing';
 import Signature from './Signature';
+import Templates from './Templates';
 import Writing from './Writing';
 import Zoom from './Zoom';
 
@@ -37,6 +40,8 @@ const STORES = {
   editor: Editor,
   explanations: Explanations,
   gate: Gate,
+  formPhoto: FormPhoto,
+  invoices: Invoices,
   links: Links,
   network: Network,
   onDevice: OnDevice,
@@ -54,6 +59,7 @@ const STORES = {
   writing: Writing,
   zoom: Zoom,
   signature: Signature,
+  templates: Templates,
 };
 
 export default types

@@ -24,6 +24,11 @@ export default function HomeActions() {
           label="New blank"
           onPress={() => opening.openNew()}
         />
+        <ActionTile
+          icon="templates"
+          label="Templates"
+          onPress={() => navigation.navigate('Templates')}
+        />
         <ActionTile icon="scan" label="Scan" onPress={() => scan.open()} />
         <ActionTile
           icon="assistant"

@@ -8,6 +8,7 @@ import TextSizeSheet from './text_size';
 import ZoomSheet from './zoom';
 
 // Every bottom sheet is registered here, and shown by its name.
+registerSheet('assistant', AssistantSheet);
 registerSheet('highlight', HighlightSheet);
 registerSheet('link', LinkSheet);
 registerSheet('signature', SignatureSheet);
@@ -15,6 +16,3 @@ registerSheet('table', TableSheet);
 registerSheet('text-color', TextColorSheet);
 registerSheet('text-size', TextSizeSheet);
 registerSheet('zoom', ZoomSheet);
-
-// Every bottom sheet is registered here, and shown by its name.
-registerSheet('assistant', AssistantSheet);

@@ -5,6 +5,7 @@ import {fileCalls} from './files';
 import {onDeviceCalls} from './on_device';
 import {scanningCalls} from './scanning';
 import {signingCalls} from './signing';
+import {templateCalls} from './templates';
 import {transferCalls} from './transfers';
 
 /** Everything that the app can ask of the page. */
@@ -16,5 +17,6 @@ export const createCalls = session => ({
   ...scanningCalls(session),
   ...signingCalls(session),
   ...onDeviceCalls(session),
+  ...templateCalls(session),
   ...transferCalls(session),
 });

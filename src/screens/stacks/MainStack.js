@@ -8,6 +8,8 @@ import Describe from '../describe/Describe';
 import Editor from '../editor/Editor';
 import Home from '../home/Home';
 import Scan from '../scan/Scan';
+import TemplateForm from '../templates/TemplateForm';
+import Templates from '../templates/Templates';
 import {settingsScreens} from './settings_screens';
 
 const Stack = createNativeStackNavigator();
@@ -40,6 +42,8 @@ export default function MainStack() {
       <Stack.Screen name="Scan" component={Scan} />
       <Stack.Screen name="Describe" component={Describe} />
       {settingsScreens(Stack)}
+      <Stack.Screen name="Templates" component={Templates} />
+      <Stack.Screen name="TemplateForm" component={TemplateForm} />
     </Stack.Navigator>
   );
 }
