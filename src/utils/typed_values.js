@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {GB as dayFirst} from 'chrono-node/en';
+import {en} from 'chrono-node';
 import {startOfDay} from 'date-fns/startOfDay';
 import {ensure} from './input_error';
 
@@ -35,7 +35,7 @@ export function readDate(text) {
     /^(\d+)[ ./-]+(\d+)[ ./-]+(\d+)\.?$/,
     '$1/$2/$3',
   );
-  const [found] = dayFirst.parse(typed);
+  const [found] = en.GB.parse(typed);
   ensure(
     found?.text === typed &&
       !found.end &&
