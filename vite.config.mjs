@@ -1,8 +1,12 @@
+import {createRequire} from 'node:module';
 import {defineConfig} from 'vite';
 import {editorPage} from './dev/vite/editor_page.mjs';
 import {forwarding} from './dev/vite/forwarding.mjs';
-import {licences} from './dev/vite/licences.mjs';
 import {compileApp, compileLibraries} from './dev/vite/worklets.mjs';
+
+const require = createRequire(import.meta.url);
+const {buildLicences} = require('./scripts/build_licences');
+const {readEndpoints} = require('./scripts/endpoints');
 
 // Libraries ship `.web.js` files of their own. Deckle has none.
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
@@ -17,8 +21,8 @@ export default defineConfig(({mode}) => {
     define: {__DEV__: String(!isOptimised), global: 'globalThis'},
     plugins: [
       editorPage({minify: isOptimised}),
-      licences(),
-      forwarding(),
+      {name: 'licences', configResolved: buildLicences},
+      forwarding(readEndpoints()),
       compileApp(),
       compileLibraries(),
     ],

@@ -1,9 +1,3 @@
-import {createRequire} from 'node:module';
-
-const {readEndpoints} = createRequire(import.meta.url)(
-  '../../scripts/endpoints',
-);
-
 const AI_PATH = '/forward/ai';
 const REPORT_PATH = '/forward/reports';
 
@@ -24,8 +18,7 @@ function forwardTo(url, headers) {
  * Forwards the preview's calls to the endpoints, and adds the key on the way.
  * The page learns which are set from /endpoints.js, so no bundle holds any setting.
  */
-export function forwarding() {
-  const {aiUrl, aiModel, aiKey, reportUrl} = readEndpoints();
+export function forwarding({aiUrl, aiModel, aiKey, reportUrl}) {
   const proxy = {
     ...(aiUrl && {
       [AI_PATH]: forwardTo(

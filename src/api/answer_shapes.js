@@ -33,7 +33,7 @@ export const ANSWER_SHAPES = {
     }),
   }),
   describe: z.object({
-    title: text,
+    title: text.trim(),
     markdown: text.refine(markdown => markdown.trim()),
   }),
 };

@@ -16,23 +16,35 @@ export default store('Describing')
     },
   }))
   .actions(self => {
-    async function openDraft(request) {
-      const {banner, opening, page, reports} = self.root;
-      const {title, markdown} = request.responseJson;
-      const report = () => {
+    /** A draft's badge and flag, which stay until they are dismissed or the draft closes. */
+    function showSource(request) {
+      const {banner, editor, reports} = self.root;
+      function report() {
         reports.file(request);
-        banner.show({title: 'Reported', message: 'Thank you for telling us.'});
-      };
+        banner.dismiss();
+        self.env.device.toast('Reported. Thank you.');
+      }
+      banner.show({
+        title: 'Cloud used',
+        message: 'AI wrote this draft, so check it.',
+        actions: [{label: 'Report', icon: 'flag', onPress: report}],
+      });
+      const shown = banner.current;
+      when(
+        () => !editor.document,
+        () => banner.current === shown && banner.dismiss(),
+      );
+    }
+
+    async function openDraft(request) {
+      const {opening, page} = self.root;
+      const {title, markdown} = request.responseJson;
       const isOpen = await opening.openNew({
-        name: safeFileName(`${title.trim() || 'Draft'}.docx`),
+        name: safeFileName(`${title}.docx`),
         fill: transfer => page.call('fillWithMarkdown', transfer, markdown),
       });
       if (isOpen) {
-        banner.show({
-          title: 'Cloud used',
-          message: 'AI wrote this draft. Check it before you send it.',
-          actions: [{label: 'Report', icon: 'flag', onPress: report}],
-        });
+        showSource(request);
       }
     }
 

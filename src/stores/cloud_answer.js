@@ -12,10 +12,12 @@ const CALLS = {
 
 /** Reads the open document, and has the cloud do a `task` of the panel on it. */
 export async function cloudAnswer({ai, page}, task, options) {
+  const isRewrite = task.action === 'rewrite';
   const {paragraphs, isPartial} = await page.call('readParagraphs', {
     limit: INPUT_CAP,
-    onlySelected: task.action === 'rewrite' && task.scope === 'selection',
+    onlySelected: isRewrite && task.scope === 'selection',
     onlyEditable: changesText(task.action),
+    onlyWhole: isRewrite,
   });
   if (paragraphs.length === 0) {
     throw new Error(

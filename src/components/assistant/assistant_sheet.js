@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {SPACE} from '../../theme';
@@ -10,18 +9,17 @@ import OnDeviceLine from './on_device_line';
 import PanelContent from './panel_content';
 import PanelFooter from './panel_footer';
 import TabBar from './tab_bar';
+import {useScrollToNews} from './use_scroll_to_news';
 
 export default observer(function AssistantSheet() {
   const {assistant} = useStore();
   const {tab, obstacle, latest} = assistant;
-  const scroller = useRef(null);
   const isChat = tab === 'ask';
-
-  useEffect(() => {
-    if (!isChat) {
-      scroller.current?.scrollTo({y: 0, animated: false});
-    }
-  }, [isChat, tab, obstacle, latest]);
+  const {id, status} = latest?.request ?? {};
+  const scrollProps = useScrollToNews(
+    [tab, obstacle, id, status].join(),
+    isChat,
+  );
 
   const notice = (
     <ObstacleNotice
@@ -33,11 +31,7 @@ export default observer(function AssistantSheet() {
     <Sheet
       tall
       title="AI assistant"
-      scrollProps={{
-        ref: scroller,
-        onContentSizeChange: () =>
-          isChat && scroller.current?.scrollToEnd({animated: false}),
-      }}
+      scrollProps={scrollProps}
       header={
         <View style={styles.header}>
           <TabBar />

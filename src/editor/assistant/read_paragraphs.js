@@ -11,7 +11,10 @@ const selectedParagraphs = ({doc, selection: {from, to}}) =>
 const HALF_A_CHARACTER = /[\uD800-\uDBFF]$/;
 
 /** The first `limit` characters of the body's visible text, as paragraphs of `{id, text}`. */
-export function readParagraphs(state, {limit, onlySelected, onlyEditable}) {
+export function readParagraphs(
+  state,
+  {limit, onlySelected, onlyEditable, onlyWhole},
+) {
   const isSelected = onlySelected && !state.selection.empty;
   const found = isSelected
     ? selectedParagraphs(state)
@@ -25,8 +28,7 @@ export function readParagraphs(state, {limit, onlySelected, onlyEditable}) {
     }
     if (text.length > room) {
       const start = text.slice(0, room).replace(HALF_A_CHARACTER, '');
-      // Half a paragraph will do to read, but not to rewrite or correct.
-      const rest = start && !onlyEditable ? [{id, text: start}] : [];
+      const rest = start.trim() && !onlyWhole ? [{id, text: start}] : [];
       return {paragraphs: [...paragraphs, ...rest], isPartial: true};
     }
     paragraphs.push({id, text});

@@ -23,19 +23,18 @@ export default types
     },
   }))
   .actions(self => ({
-    /** Awaits `work({requestId, signal, onProgress})`, whose outcome a cancel makes void. */
+    /** Awaits `work({requestId, signal, onProgress})`, which gives the answer. */
     run: flow(function* (work) {
       self.controller = new AbortController();
-      const outcome = yield work({
-        requestId: self.id,
-        signal: self.controller.signal,
-        onProgress: self.setProgress,
-      }).then(
-        responseJson => ({status: 'done', responseJson}),
-        ({message}) => ({status: 'failed', error: message}),
-      );
-      if (self.is_pending) {
-        Object.assign(self, outcome);
+      try {
+        const responseJson = yield work({
+          requestId: self.id,
+          signal: self.controller.signal,
+          onProgress: self.setProgress,
+        });
+        self.end({status: 'done', responseJson});
+      } catch ({message}) {
+        self.end({status: 'failed', error: message});
       }
     }),
 
@@ -43,10 +42,15 @@ export default types
       self.progress = progress;
     },
 
-    cancel() {
+    /** Only the first outcome counts, so an answer that comes after a cancel is void. */
+    end(outcome) {
       if (self.is_pending) {
-        self.status = 'cancelled';
-        self.controller?.abort();
+        Object.assign(self, outcome);
       }
+    },
+
+    cancel() {
+      self.end({status: 'cancelled'});
+      self.controller?.abort();
     },
   }));
