@@ -127,7 +127,7 @@ export class Decorator {
       for (const slot of layout.cellsOf(table, rowIndex)) {
         const heading =
           rowIndex > 0 &&
-          headings.find(({from, to}) => from <= slot.from && slot.to <= to)
+          headings.find(({from, to}) => from === slot.from && to === slot.to)
             ?.text;
         context.add(
           slot.cell,

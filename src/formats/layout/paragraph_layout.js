@@ -95,9 +95,11 @@ export class ParagraphLayout {
     const common = ['w:sz', 'w:rFonts'].filter(name =>
       runs.every(run => run[name]),
     );
-    return common.length > 0
-      ? css(runStyle(pick(runs[0], common), styles.theme))
-      : '';
+    return css({
+      ...(common.length > 0 && runStyle(pick(runs[0], common), styles.theme)),
+      // CSS gives text no way to cancel its paragraph's underline.
+      'text-decoration-line': runs.every(run => run['w:u']) && 'none',
+    });
   }
 
   /** The HTML attributes for a paragraph, given the blocks on either side and its list label. */

@@ -29,6 +29,7 @@ export const COMMON = {
   ct: `${OPEN_XML}/package/2006/content-types`,
   mc: `${OPEN_XML}/markup-compatibility/2006`,
   w14: `${WORD_2010}/wordml`,
+  w15: 'http://schemas.microsoft.com/office/word/2012/wordml',
   wps: `${WORD_2010}/wordprocessingShape`,
   wpg: `${WORD_2010}/wordprocessingGroup`,
   v: 'urn:schemas-microsoft-com:vml',
