@@ -21,7 +21,7 @@ export default store('Settings', {
     const isSure = await dialogs.ask({
       title: 'Clear recents?',
       message:
-        'This empties the list and forgets past AI answers. Your own files stay where they are.',
+        'This empties the list, and deletes past AI answers and Deckle’s copies of files that were sent to it. Your own files stay where they are.',
       choices: [
         {label: 'Clear', value: true, kind: 'danger'},
         {label: 'Cancel', kind: 'plain'},
