@@ -31,6 +31,8 @@ export default defineConfig(({mode}) => {
       extensions,
     },
     optimizeDeps: {
+      // Babel adds this import after the scan, and a late find would reload the first visit.
+      include: ['react/jsx-runtime'],
       rolldownOptions: {
         resolve: {extensions},
         moduleTypes,

@@ -54,5 +54,5 @@ const useStyles = themedStyles(colors => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.line,
   },
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, paddingHorizontal: SPACE.small},
 }));
