@@ -1,6 +1,7 @@
 import {lightFormat} from 'date-fns/lightFormat';
 import {flow, types} from 'mobx-state-tree';
 import {joinPages} from '../utils/scan/join_pages';
+import {MESSAGES, QUESTIONS} from './enums/scan_messages';
 import ScannedPage from './models/ScannedPage';
 import {persist} from './persist';
 import {store} from './store';
@@ -11,7 +12,7 @@ export default store('Scan', {pages: types.array(ScannedPage)})
     wants_camera: false,
     retaken: null,
     latest: null,
-    is_creating: false,
+    is_finishing: false,
   }))
   .views(self => ({
     get has_pages() {
@@ -27,129 +28,122 @@ export default store('Scan', {pages: types.array(ScannedPage)})
     get next_number() {
       return self.pages.indexOf(self.retaken) + 1 || self.pages.length + 1;
     },
-    /** Word sets paragraphs apart by their style, and plain text by empty lines. */
-    paragraphsFor(format) {
-      const lines = joinPages(self.pages.map(page => page.text)).split('\n');
-      return format === 'docx' ? lines.filter(line => line.trim()) : lines;
+    get text() {
+      return joinPages(self.pages.map(page => page.text));
     },
   }))
-  .actions(self => {
-    const confirm = (title, message, label) =>
-      self.root.dialogs.ask({
-        title,
-        message,
-        choices: [
-          {label, value: true, kind: 'danger'},
-          {label: 'Cancel', kind: 'plain'},
-        ],
-      });
+  .actions(self => ({
+    load: () => persist(self, 'Scan'),
 
-    return {
-      load: () => persist(self, 'Scan'),
+    open() {
+      self.review();
+      self.env.navigator.show('Scan');
+    },
 
-      open() {
-        self.review();
-        self.env.navigator.show('Scan');
-      },
+    /** Puts the camera away, with whatever it was reading or had to say. */
+    review() {
+      self.root.recognition.stop();
+      self.root.banner.dismiss();
+      self.wants_camera = false;
+      self.retaken = null;
+    },
 
-      /** Puts the camera away, with whatever it was reading or had to say. */
-      review() {
-        self.root.recognition.stop();
-        self.root.banner.dismiss();
-        self.wants_camera = false;
-        self.retaken = null;
-      },
+    addPage() {
+      self.wants_camera = true;
+    },
 
-      addPage() {
+    capture: flow(function* (takePhoto) {
+      const {banner, recognition} = self.root;
+      if (recognition.is_busy) {
+        return;
+      }
+      banner.dismiss();
+      try {
+        const text = yield recognition.read(takePhoto);
+        if (text) {
+          self.keep(text);
+        } else if (text === '') {
+          banner.show(MESSAGES.no_text);
+        }
+      } catch ({message}) {
+        banner.show({...MESSAGES.failed, message});
+      }
+    }),
+
+    keep(text) {
+      if (self.retaken) {
+        self.retaken.replace(text);
+      } else {
+        self.pages.push({text});
+      }
+      self.latest = self.retaken ?? self.pages.at(-1);
+      self.review();
+    },
+
+    retake: flow(function* (page) {
+      if (
+        !page.isCorrected ||
+        (yield self.root.dialogs.ask(QUESTIONS.retake))
+      ) {
+        self.retaken = page;
         self.wants_camera = true;
-      },
+      }
+    }),
 
-      capture: flow(function* (takePhoto) {
-        const {banner, recognition} = self.root;
-        if (recognition.is_busy) {
-          return;
-        }
-        banner.dismiss();
-        try {
-          const text = yield recognition.read(takePhoto);
-          if (text) {
-            self.keep(text);
-          } else if (text === '') {
-            const message = 'No text found; try better light.';
-            banner.show({tone: 'warning', message});
-          }
-        } catch ({message}) {
-          banner.show({
-            tone: 'error',
-            title: 'Couldn’t scan the page',
-            message,
-          });
-        }
-      }),
+    remove: flow(function* (page) {
+      if (yield self.root.dialogs.ask(QUESTIONS.remove)) {
+        self.pages.remove(page);
+      }
+    }),
 
-      keep(text) {
-        if (self.retaken) {
-          self.retaken.replace(text);
-        } else {
-          self.pages.push({text});
-        }
-        self.latest = self.retaken ?? self.pages.at(-1);
+    /** Resolves to whether Scan may close. From the camera, Back leads to the pages first. */
+    confirmLeave: flow(function* () {
+      if (self.is_finishing) {
+        return true;
+      }
+      if (!self.is_reviewing) {
         self.review();
-      },
-
-      retake: flow(function* (page) {
-        const warning = 'The new photo’s text will replace your corrections.';
-        if (
-          !page.isCorrected ||
-          (yield confirm('Retake this page?', warning, 'Retake'))
-        ) {
-          self.retaken = page;
-          self.wants_camera = true;
-        }
-      }),
-
-      remove: flow(function* (page) {
-        const warning = 'Its text will be lost.';
-        if (yield confirm('Remove this page?', warning, 'Remove')) {
-          self.pages.remove(page);
-        }
-      }),
-
-      /** Resolves to whether Scan may close. From the camera, Back leads to the pages first. */
-      confirmLeave: flow(function* () {
-        const wasReviewing = self.is_reviewing;
-        self.review();
-        const warning = 'Its text isn’t in a document yet.';
-        if (
-          wasReviewing &&
-          !self.is_creating &&
-          (yield confirm('Discard this scan?', warning, 'Discard'))
-        ) {
-          self.pages.clear();
-        }
-        return self.is_creating || !self.has_pages;
-      }),
-
-      createDocument: flow(function* () {
-        const {opening, page} = self.root;
-        const paragraphs = self.paragraphsFor('docx');
-        self.is_creating = true;
-        const isOpen = yield opening.openNew({
-          name: `Scan ${lightFormat(new Date(), 'yyyy-MM-dd')}.docx`,
-          fill: blank => page.call('fillWithScan', blank, paragraphs),
-        });
-        self.is_creating = false;
-        if (isOpen) {
-          self.pages.clear();
-        }
-      }),
-
-      insert() {
-        const {editor} = self.root;
-        const paragraphs = self.paragraphsFor(editor.document.format);
+      } else if (yield self.root.dialogs.ask(QUESTIONS.discard)) {
         self.pages.clear();
+      }
+      return !self.has_pages;
+    }),
+
+    close() {
+      self.root.recognition.stop();
+      if (!self.has_pages) {
+        self.root.banner.dismiss();
+      }
+    },
+
+    /** Lets go of the pages only once `deliver()` says that their text is in a document. */
+    finishWith: flow(function* (deliver) {
+      self.is_finishing = true;
+      const isDelivered = yield deliver().catch(() => false);
+      self.is_finishing = false;
+      if (isDelivered) {
+        self.pages.clear();
+      }
+      return isDelivered;
+    }),
+
+    async createDocument() {
+      const {opening, page} = self.root;
+      const name = `Scan ${lightFormat(new Date(), 'yyyy-MM-dd')}.docx`;
+      const fill = blank => page.call('fillWithScan', blank, self.text);
+      if (!(await self.finishWith(() => opening.openNew({name, fill})))) {
+        self.env.navigator.show('Scan');
+      }
+    },
+
+    async insert() {
+      const {banner, page} = self.root;
+      const isInserted = await self.finishWith(() => {
         self.env.navigator.showEditor();
-        editor.run('insertParagraphs', {paragraphs});
-      },
-    };
-  });
+        return page.call('insertScan', self.text);
+      });
+      if (!isInserted) {
+        banner.show(MESSAGES.not_inserted);
+      }
+    },
+  }));

@@ -1,4 +1,5 @@
 import {paragraphsIn} from '../../src/formats/document/walk';
+import {docx, p} from '../support/docx';
 import {memoryDevice} from '../support/memory_device';
 import {answer, settle, startStore} from '../support/store';
 
@@ -32,6 +33,26 @@ test('the pages are kept if their document cannot be made', async () => {
   device.faults.fail('files.copyTemplate');
   await root.scan.createDocument();
   expect([root.banner.current.tone, texts().length]).toEqual(['error', 2]);
+});
+
+test.each([
+  ['A.docx', () => docx(p()), ['Pay the rent by Friday.', 'Thank you.']],
+  ['A.txt', () => '', ['Pay the rent by Friday.', '', 'Thank you.']],
+])(
+  'in %s, paragraphs are set apart as that format does it',
+  async (name, bytes, inserted) => {
+    await root.opening.openFile(device.user.has(name, await bytes()));
+    await root.scan.insert();
+    expect([paragraphs(), texts()]).toEqual([inserted, []]);
+  },
+);
+
+test('the pages are kept if the document refuses their text', async () => {
+  await root.opening.openNew();
+  session.view.dispatch = () => {};
+  await root.scan.insert();
+  expect(root.banner.current.title).toBe('Couldn’t insert the text here');
+  expect(texts()).toHaveLength(2);
 });
 
 test('a retaken page keeps its place, and its text until there is new text', async () => {

@@ -19,10 +19,10 @@ const removeCovered = key => state =>
   });
 
 export default observer(function Scan({navigation, route}) {
-  const {recognition, scan} = useStore();
+  const {scan} = useStore();
   const isFocused = useIsFocused();
 
-  usePreventRemove(isFocused, async ({data}) => {
+  usePreventRemove(isFocused && scan.has_pages, async ({data}) => {
     if (await scan.confirmLeave()) {
       navigation.dispatch(data.action);
     }
@@ -33,7 +33,7 @@ export default observer(function Scan({navigation, route}) {
       navigation.dispatch(removeCovered(route.key));
     }
   }, [isFocused, navigation, route.key]);
-  useEffect(() => recognition.stop, [recognition]);
+  useEffect(() => scan.close, [scan]);
 
   return scan.is_reviewing ? (
     <Screen footer={<ReviewActions />}>
