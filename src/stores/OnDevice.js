@@ -1,3 +1,5 @@
+// Metro inlines requires, so a phone reads this only when an answer is first asked for.
+import {script} from '../../generated/assistant_worker.json';
 import {store} from './store';
 
 /** Brief, Ask and Fix with no network. The answers have the shapes of the AI service's. */
@@ -5,7 +7,6 @@ export default store('OnDevice').actions(self => {
   async function answer(action, ...args) {
     const {page} = self.root;
     if (!(await page.call('hasAssistant'))) {
-      const {script} = await import('../../generated/assistant_worker.json');
       await page.call('startAssistant', script);
     }
     return page.call('askAssistant', action, ...args);
