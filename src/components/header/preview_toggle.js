@@ -3,7 +3,7 @@ import {useStore} from '../../stores/context';
 import IconButton from '../controls/icon_button';
 
 export default observer(function PreviewToggle() {
-  const {is_available, is_shown, show, hide} = useStore().markdown_preview;
+  const {is_available, is_shown, show, hide} = useStore().markdownPreview;
   if (!is_available) {
     return null;
   }

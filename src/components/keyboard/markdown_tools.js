@@ -1,6 +1,8 @@
 import {observer} from 'mobx-react';
 import {useStore} from '../../stores/context';
+import StructureTools from './structure_tools';
 import ToolButton from './tool_button';
+import ToolDivider from './tool_divider';
 
 export default observer(function MarkdownTools() {
   const {status, run} = useStore().editor;
@@ -9,40 +11,20 @@ export default observer(function MarkdownTools() {
     isOn: status[name],
     onPress: () => run(name),
   });
-  const list = kind => ({
-    isOn: status.list === kind,
-    onPress: () => run('list', {kind}),
-  });
   return (
     <>
       <ToolButton label="Bold" {...toggle('bold')} />
       <ToolButton label="Italic" {...toggle('italic')} />
       <ToolButton label="Link" icon="link" onPress={() => run('link')} />
-      {[1, 2, 3].map(level => (
-        <ToolButton
-          key={level}
-          label={`Heading ${level}`}
-          glyph={`H${level}`}
-          isOn={status.heading === level}
-          onPress={() => run('heading', {level})}
-        />
-      ))}
-      <ToolButton
-        label="Bulleted list"
-        icon="bulleted_list"
-        {...list('bullet')}
-      />
-      <ToolButton
-        label="Numbered list"
-        icon="numbered_list"
-        {...list('decimal')}
-      />
+      <ToolDivider />
+      <StructureTools />
+      <ToolDivider />
       <ToolButton label="Quote" {...toggle('quote')} />
       <ToolButton label="Code" {...toggle('code')} />
       <ToolButton
         label="Insert table"
         icon="table"
-        onPress={() => run('insertTable', {rows: 3, columns: 2})}
+        onPress={() => run('insertTable', {rows: 3, columns: 3})}
       />
     </>
   );

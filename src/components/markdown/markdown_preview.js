@@ -7,7 +7,7 @@ import PieceList from './piece_list';
 
 /** Covers `children`, the document surface, while a Markdown file is previewed. */
 export default observer(function MarkdownPreview({children}) {
-  const {is_shown, content} = useStore().markdown_preview;
+  const {is_shown, content} = useStore().markdownPreview;
   const styles = useStyles();
   return (
     <View style={styles.fill}>

@@ -25,6 +25,7 @@ export function markdownStyles(colors, scale) {
   const cell = {...sized(15, 1.35), flex: 1, padding: SPACE.small};
   return {
     body: {...sized(17), color: colors.text},
+    paragraph: {marginVertical: 0},
     heading1: heading(28),
     heading2: heading(22),
     heading3: heading(19),

@@ -19,10 +19,13 @@ function parserWith(references) {
 
 /** Draws only the pieces of a Markdown file that are near the screen. */
 export default observer(function PieceList({pieces, references}) {
-  const {links} = useStore();
+  const {links, zoom} = useStore();
   const {colors} = useTheme();
   const parser = useMemo(() => parserWith(references), [references]);
-  const look = useMemo(() => markdownStyles(colors, 1), [colors]);
+  const look = useMemo(
+    () => markdownStyles(colors, zoom.percent / 100),
+    [colors, zoom.percent],
+  );
 
   const renderPiece = ({item}) => (
     <View style={[styles.piece, item.isContinued && styles.continued]}>

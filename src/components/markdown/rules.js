@@ -44,7 +44,11 @@ export const RULES = {
   link: link(Text),
   blocklink: link(Pressable),
   image: ({key, attributes}) => <PreviewImage key={key} {...attributes} />,
-  softbreak: () => ' ',
+  softbreak: (node, children, parents, styles, inherited) => (
+    <Text key={node.key} style={inherited}>
+      {' '}
+    </Text>
+  ),
 
   textgroup(node, children, [{attributes}]) {
     const [, textAlign] = /text-align:(\w+)/.exec(attributes?.style) ?? [];
