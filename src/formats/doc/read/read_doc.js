@@ -20,6 +20,9 @@ const OTHER_FORMATS = {
 };
 
 function notWordError(streamNamed) {
+  if (['0Table', '1Table'].some(streamNamed)) {
+    return new FileError('damaged');
+  }
   const format = OTHER_FORMATS[Object.keys(OTHER_FORMATS).find(streamNamed)];
   return new FileError('other-format', {
     message:
