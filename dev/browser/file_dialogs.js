@@ -19,3 +19,27 @@ export function download(blob, name) {
   Object.assign(document.createElement('a'), {href, download: name}).click();
   setTimeout(() => URL.revokeObjectURL(href), 10000);
 }
+
+/** Gives `listener` each File that is dropped anywhere on the page. */
+export function onFileDrop(listener) {
+  function take(event) {
+    if (event.dataTransfer.types.includes('Files')) {
+      event.preventDefault();
+      event.stopPropagation();
+      if (event.type === 'drop') {
+        [...event.dataTransfer.files].forEach(listener);
+      }
+    }
+  }
+  const listenTo = target =>
+    ['dragover', 'drop'].forEach(type =>
+      target?.addEventListener(type, take, true),
+    );
+  // A frame keeps its events to itself.
+  [window, ...Array.from(window.frames)].forEach(listenTo);
+  document.addEventListener(
+    'load',
+    ({target}) => listenTo(target.contentWindow),
+    true,
+  );
+}

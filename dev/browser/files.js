@@ -10,6 +10,13 @@ const TEMPLATES = import.meta.glob('../../assets/templates/*.docx', {
 const fromBase64 = base64 => new Blob([toUint8Array(base64)]);
 const bytesOf = async blob => new Uint8Array(await blob.arrayBuffer());
 
+export async function sha256(blob) {
+  const digest = await crypto.subtle.digest('SHA-256', await bytesOf(blob));
+  return Array.from(new Uint8Array(digest), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+}
+
 export const files = {
   dataFolder: '/data',
   cacheFolder: '/cache',
@@ -24,15 +31,7 @@ export const files = {
     ];
   },
   size: async path => (await disk.read(path)).size,
-  async hash(path) {
-    const digest = await crypto.subtle.digest(
-      'SHA-256',
-      await bytesOf(await disk.read(path)),
-    );
-    return Array.from(new Uint8Array(digest), byte =>
-      byte.toString(16).padStart(2, '0'),
-    ).join('');
-  },
+  hash: async path => sha256(await disk.read(path)),
 
   readChunk: async (path, position, length) =>
     fromUint8Array(

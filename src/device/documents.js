@@ -4,9 +4,20 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import {NativeModules} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
+import Share from 'react-native-share';
 
 const {DeckleDocuments} = NativeModules;
+
+const OPENABLE = [
+  types.docx,
+  types.doc,
+  types.plainText,
+  ...Platform.select({
+    android: ['text/markdown', 'text/x-markdown', 'application/octet-stream'],
+    ios: ['net.daringfireball.markdown', 'public.data'],
+  }),
+];
 
 const DISMISSED = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
@@ -17,6 +28,9 @@ function noneIfDismissed(error) {
   throw error;
 }
 
+const urlOf = path =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
 /** The user's own files. Their URIs keep working after a restart. */
 export const documents = {
   /** Resolves to `{uri, name}`, or to null if the user backs out. */
@@ -24,17 +38,20 @@ export const documents = {
     const [picked] = await pick({
       mode: 'open',
       requestLongTermAccess: true,
-      type: [types.docx],
+      type: OPENABLE,
     }).catch(noneIfDismissed);
     return picked ? DeckleDocuments.keepAccess(picked.uri) : null;
   },
 
-  /** Copies a private file to a place that the user picks. Resolves as `pick` does. */
+  /**
+   * Puts a private file in a place that the user picks, and resolves as `pick` does.
+   * iOS moves it there, since it grants no access to a file that it only copied.
+   */
   async saveAs(path, {name, mimeType}) {
     const [saved] = await saveDocuments({
-      sourceUris: [`file://${encodeURI(path)}`],
+      sourceUris: [urlOf(path)],
       fileName: name,
-      copy: true,
+      copy: false,
       mimeType,
     }).catch(noneIfDismissed);
     if (saved?.error) {
@@ -43,6 +60,24 @@ export const documents = {
     return saved ? DeckleDocuments.keepAccess(saved.uri) : null;
   },
 
-  copyIn: (uri, path) => DeckleDocuments.copyIn(uri, path),
+  /** Opens the share sheet. On Android the file must be in the cache. */
+  share: (path, {mimeType}) =>
+    Share.open({url: urlOf(path), type: mimeType, failOnCancel: false}),
+
+  /**
+   * Gives `listener` all that other apps hand over, also from before the app started:
+   * `{text}`, or `{uri, name, isOnLoan}`. A file on loan can be read only for now.
+   */
+  async onIncoming(listener) {
+    while (true) {
+      listener(await DeckleDocuments.nextIncoming());
+    }
+  },
+
+  /** Its error's code may be 'unavailable' or 'too-large'. */
+  copyIn: (uri, path, maxBytes) => DeckleDocuments.copyIn(uri, path, maxBytes),
+  canWrite: uri => DeckleDocuments.canWrite(uri),
   overwrite: (uri, path) => DeckleDocuments.overwrite(uri, path),
+  /** Gives up access to a file. */
+  release: uri => DeckleDocuments.releaseAccess(uri),
 };

@@ -6,12 +6,15 @@ import {WebView} from 'react-native-webview';
 const EVERY_ORIGIN = ['*'];
 const isOwnPage = ({url}) => url === 'about:blank';
 
-export function PageView({html, onMessage, ...props}) {
+/** `onTerminate` says that the system has ended the page. It needs a new PageView then. */
+export function PageView({html, onMessage, onTerminate, ...props}) {
   return (
     <WebView
       {...props}
       source={useMemo(() => ({html}), [html])}
       onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}
+      onRenderProcessGone={onTerminate}
+      onContentProcessDidTerminate={onTerminate}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={isOwnPage}
       setSupportMultipleWindows={false}

@@ -1,62 +1,140 @@
-import {flow} from 'mobx-state-tree';
-import OpenDocument from './models/OpenDocument';
+import {when} from 'mobx';
+import {createQueue} from '../utils/queue';
+import {showInPage} from './show_in_page';
 import {store} from './store';
 
-/** Which document is open, and what the page last said of it. */
+/** Which document is open, and what the page last said of it. Documents are EditSessions. */
 export default store('Editor')
-  .volatile(() => ({document: null, is_open: false, status: {}}))
-  .views(self => ({
-    get is_dirty() {
-      return self.is_open && (self.status.has_changes || !self.document.uri);
-    },
+  .volatile(() => ({
+    current: null,
+    // The next document. The current one stays until this one has opened.
+    arriving: null,
+    status: {},
+    is_reloading: false,
+    may_discard: false,
   }))
-  .actions(self => ({
-    start() {
-      self.root.page.on('status', self.setStatus);
+  .views(self => ({
+    get document() {
+      return self.current ?? self.arriving;
     },
-
-    setStatus(status) {
-      self.status = status;
+    get is_open() {
+      return Boolean(self.current);
     },
-
-    begin(snapshot) {
-      self.close();
-      self.document = OpenDocument.create(snapshot, self.env);
-      return self.document;
+    get is_loading() {
+      return !self.current || Boolean(self.arriving) || self.is_reloading;
     },
-
-    markOpen() {
-      self.is_open = true;
+    get is_dirty() {
+      return self.is_open && (self.status.has_changes || !self.current.uri);
     },
+    holds: document => [self.current, self.arriving].includes(document),
+  }))
+  .actions(self => {
+    const inTurn = createQueue();
+    const show = document => inTurn(() => showInPage(document));
 
-    run(command, options) {
-      self.root.page.tell('runCommand', command, options);
-    },
+    /** Unsaved work that the user did not discard stays, for Home to offer. */
+    function letGo() {
+      const {current, may_discard} = self;
+      self.update({current: null, may_discard: false});
+      current?.update({dirty: current.dirty && !may_discard});
+      return current && self.root.recovery.release(current);
+    }
 
-    /** Asks about unsaved work, if there is any. Resolves to whether the document may close. */
-    confirmLeave: flow(function* () {
-      if (!self.is_dirty) {
+    return {
+      start() {
+        const {page} = self.root;
+        page.on('status', status => self.update({status}));
+        page.on('edits', self.record);
+        page.on('ready', self.reload);
+      },
+
+      update(changes) {
+        Object.assign(self, changes);
+        const {current, status} = self;
+        // While one loads, the page may be speaking of either document.
+        if (!self.is_loading) {
+          const isEmpty = current.beganBlank && !status.has_changes;
+          current.update({dirty: self.is_dirty && !isEmpty});
+        }
+      },
+
+      record({id, ...edits}) {
+        self.root.recovery.withId(id)?.record(edits);
+        self.update({may_discard: false});
+      },
+
+      /** Shows a document once `prepare()` has put its file in place. */
+      async open(document, prepare) {
+        self.root.page.tell('blur');
+        self.update({arriving: document});
+        const closed = when(() => !self.holds(document));
+        try {
+          await Promise.race([prepare().then(() => show(document)), closed]);
+          return self.holds(document) && self.finishOpening();
+        } catch (error) {
+          self.update({arriving: null, may_discard: false});
+          throw error;
+        }
+      },
+
+      finishOpening() {
+        letGo();
+        self.update({current: self.arriving, arriving: null});
         return true;
-      }
-      const choice = yield self.root.dialogs.ask({
-        title: 'Unsaved changes',
-        message: `Do you want to keep your changes to “${self.document.name}”?`,
-        choices: [
-          {label: 'Save', value: 'save', kind: 'primary'},
-          {label: 'Discard', value: 'discard', kind: 'danger'},
-          {label: 'Cancel', kind: 'plain'},
-        ],
-      });
-      return choice === 'save'
-        ? yield self.root.saving.save()
-        : choice === 'discard';
-    }),
+      },
 
-    close() {
-      const {document} = self;
-      self.document = null;
-      self.is_open = false;
-      self.status = {};
-      return document && self.env.device.files.remove(document.folder);
-    },
-  }));
+      /** Gives a new page the document that the last one had. */
+      async reload() {
+        const {current} = self;
+        if (!current) {
+          return;
+        }
+        self.update({is_reloading: true});
+        await show(current).catch(error => {
+          if (self.current === current) {
+            self.close();
+            self.root.opening.report(error, current);
+          }
+        });
+        self.update({is_reloading: false});
+      },
+
+      run(command, options) {
+        self.root.page.tell('runCommand', command, options);
+      },
+
+      /** Asks about unsaved work, if there is any. Resolves to whether the document may close. */
+      async confirmLeave() {
+        const {dialogs, page, saving} = self.root;
+        await when(() => !saving.is_saving && !self.is_reloading);
+        const isDirty =
+          self.is_open &&
+          (!self.current.uri ||
+            (await page.call('hasChanges').catch(() => self.is_dirty)));
+        if (!isDirty) {
+          return true;
+        }
+        const choice = await dialogs.ask({
+          title: 'Unsaved changes',
+          message: `Do you want to keep your changes to “${self.document.name}”?`,
+          choices: [
+            {label: 'Save', value: 'save', kind: 'primary'},
+            {label: 'Discard', value: 'discard', kind: 'danger'},
+            {label: 'Cancel', kind: 'plain'},
+          ],
+        });
+        if (choice === 'save') {
+          // More may have been typed while it saved.
+          return (await saving.save()) && self.confirmLeave();
+        }
+        self.update({may_discard: choice === 'discard'});
+        return self.may_discard;
+      },
+
+      close() {
+        const released = letGo();
+        self.update({arriving: null, status: {}, is_reloading: false});
+        return released;
+      },
+    };
+  });

@@ -1,68 +1,148 @@
-import {flow} from 'mobx-state-tree';
-import {newId} from '../utils/ids';
+import {when} from 'mobx';
+import {createQueue} from '../utils/queue';
+import {MAX_FILE_MB, MB, SLOW_FILE_MB} from './enums/file_sizes';
+import {copyPathOf, newCopyUri} from './models/RecentDocument';
+import {earlierWork, failureToOpen, LARGE_FILE} from './opening_banners';
 import {store} from './store';
 
 /** Every way in which a document reaches the Editor. Each resolves to whether it opened. */
 export default store('Opening').actions(self => {
-  function report(name, error) {
-    self.root.banner.show({
-      tone: 'error',
-      title: `Couldn’t open “${name}”`,
-      message: error.message,
-    });
+  const inTurn = createQueue();
+
+  async function begin(snapshot) {
+    await when(() => self.root.is_loaded);
+    const {recents, recovery} = self.root;
+    const documentId = recents.withUri(snapshot.uri)?.id;
+    return recovery.begin({documentId, ...snapshot});
   }
 
-  const open = flow(function* ({name, uri = null}, copyTo) {
-    const {banner, editor, page, recents} = self.root;
+  async function copyIn(uri, path) {
+    const {documents, files} = self.env.device;
+    const copy = copyPathOf(uri, files);
+    if (!copy) {
+      await self.root.writing.repair(uri);
+      await documents.copyIn(uri, path, MAX_FILE_MB * MB);
+    } else if (await files.exists(copy)) {
+      await files.copy(copy, path);
+    } else {
+      throw Object.assign(new Error('The copy is gone'), {code: 'unavailable'});
+    }
+  }
+
+  async function prepare(document, obtain) {
+    const {banner, editor} = self.root;
     const {device, navigator} = self.env;
-    if (!(yield editor.confirmLeave())) {
-      return false;
-    }
-    const id = recents.withUri(uri)?.id ?? newId();
-    const document = editor.begin({id, name, uri, session_id: newId()});
+    const hasPage = editor.is_open;
     banner.dismiss();
-    navigator.showEditor();
-    try {
-      yield device.files.makeFolder(document.folder);
-      yield copyTo(document.original_path);
-      const transfer = yield page.sendFile(document.original_path);
-      const {format} = yield page.call('open', transfer, {name});
-      document.update({format});
-      editor.markOpen();
-      if (uri) {
-        yield recents.note(document, document.original_path);
+    // Screens above an open document stay, in case the next one can't be had.
+    if (!hasPage) {
+      navigator.showEditor();
+    }
+    await obtain?.();
+    if (hasPage && editor.holds(document)) {
+      navigator.showEditor();
+    }
+    if ((await device.files.size(document.original_path)) > SLOW_FILE_MB * MB) {
+      banner.show(LARGE_FILE);
+    }
+  }
+
+  const open = (document, obtain) =>
+    inTurn(async () => {
+      const {editor, recovery} = self.root;
+      const isOpen =
+        (await editor.confirmLeave()) &&
+        (await editor
+          .open(document, () => prepare(document, obtain))
+          .catch(error => self.report(error, document)));
+      if (!isOpen) {
+        recovery.release(document);
       }
-      return true;
-    } catch (error) {
-      if (editor.document === document) {
-        editor.close();
-        navigator.showHome();
-        report(name, error);
-      }
+      return Boolean(isOpen);
+    });
+
+  async function openAndList(document, obtain) {
+    const {banner, recents, recovery} = self.root;
+    if (!(await open(document, obtain))) {
       return false;
     }
-  });
+    const earlier = recovery.offers.find(({uri}) => uri === document.uri);
+    if (earlier) {
+      banner.show(earlierWork(() => self.restore(earlier)));
+    }
+    await document.inTurn(() => recents.note(document));
+    return true;
+  }
+
+  /** A second tap while one document is on its way does nothing. */
+  const unlessBusy =
+    action =>
+    async (...args) =>
+      !self.root.editor.arriving && action(...args);
 
   return {
-    pickFile: flow(function* () {
-      const picked = yield self.env.device.documents.pick();
-      return Boolean(picked) && (yield self.openFile(picked));
-    }),
+    start() {
+      self.env.device.documents.onIncoming(self.receive);
+    },
 
-    openFile: ({uri, name}) =>
-      open({uri, name}, path => self.env.device.documents.copyIn(uri, path)),
+    pickFile: () =>
+      self.env.device.documents.pick().then(
+        picked => Boolean(picked) && self.receive(picked),
+        error => self.report(error, {name: 'that file'}),
+      ),
+
+    openFile: unlessBusy(({uri, name}) => self.receive({uri, name})),
+
+    /** Takes `{text}` or a file. One that `isOnLoan` is copied at once, and the copy is listed. */
+    async receive({uri, name, text, isOnLoan}) {
+      const {documents, files} = self.env.device;
+      if (!uri) {
+        const note = await begin({name: 'Shared text.txt'});
+        return open(note, () =>
+          note.writeOriginal(path => files.writeText(path, text)),
+        );
+      }
+      const document = await begin({name, uri: isOnLoan ? newCopyUri() : uri});
+      const obtain = () => document.writeOriginal(path => copyIn(uri, path));
+      if (!isOnLoan) {
+        return openAndList(document, obtain);
+      }
+      const copied = obtain();
+      copied.finally(() => documents.release(uri)).catch(() => {});
+      return openAndList(document, () => copied);
+    },
 
     /**
      * Opens a bundled .docx as a new, unsaved document. `fill(transfer)` may have the
      * page put content in first, and resolves to a transfer of the filled file.
      */
-    openNew: ({asset = 'blank.docx', name = 'Untitled.docx', fill} = {}) =>
-      open({name}, async path => {
-        const {page} = self.root;
-        await self.env.device.files.copyTemplate(asset, path);
+    openNew: unlessBusy(async ({asset, name = 'Untitled.docx', fill} = {}) => {
+      const {page} = self.root;
+      const document = await begin({name, beganBlank: !asset && !fill});
+      async function create(path) {
+        await self.env.device.files.copyTemplate(asset ?? 'blank.docx', path);
         if (fill) {
           await page.receiveFile(await fill(await page.sendFile(path)), path);
         }
-      }),
+      }
+      return open(document, () => document.writeOriginal(create));
+    }),
+
+    restore: unlessBusy(session => open(session)),
+
+    /** Says why a document did not open, on the screen that the user came from. */
+    report(error, {uri, name}) {
+      const {banner, editor, recents} = self.root;
+      const recent = recents.withUri(uri);
+      const remove = () => {
+        banner.dismiss();
+        recents.remove(recent);
+      };
+      if (!editor.is_open) {
+        self.env.navigator.leaveEditor();
+      }
+      banner.show(failureToOpen(error, name, recent && remove));
+      return false;
+    },
   };
 });

@@ -1,19 +1,18 @@
 import mitt from 'mitt';
 import {when} from 'mobx';
 import {createRpc} from '../utils/rpc';
+import {relayChunks} from './chunks';
 import {store} from './store';
-
-const CHUNK_BYTES = 3 * 256 * 1024;
-
-const chunksOf = size =>
-  Array.from({length: Math.ceil(size / CHUNK_BYTES)}, (_, index) => {
-    const position = index * CHUNK_BYTES;
-    return [position, Math.min(CHUNK_BYTES, size - position)];
-  });
 
 /** The app's end of the bridge to the editor page. */
 export default store('Page')
-  .volatile(() => ({events: mitt(), rpc: null, deliver: null, is_ready: false}))
+  .volatile(() => ({
+    events: mitt(),
+    rpc: null,
+    deliver: null,
+    is_ready: false,
+    restarts: 0,
+  }))
   .actions(self => ({
     afterCreate() {
       self.on('ready', self.markReady);
@@ -27,9 +26,19 @@ export default store('Page')
     },
 
     disconnect() {
-      self.rpc?.$close();
+      self.rpc?.$close(
+        new Error(
+          'The system stopped the editor, most likely for lack of memory. Close other apps and try again.',
+        ),
+      );
       self.rpc = self.deliver = null;
       self.is_ready = false;
+    },
+
+    /** Asks for a new page, after the system has ended the old one's process. */
+    restart() {
+      self.disconnect();
+      self.restarts++;
     },
 
     markReady() {
@@ -56,11 +65,18 @@ export default store('Page')
     async sendFile(path) {
       const {files} = self.env.device;
       const transfer = await self.call('beginTransfer', await files.size(path));
-      for (const [position, length] of chunksOf(transfer.size)) {
-        const chunk = await files.readChunk(path, position, length);
-        await self.call('writeChunk', transfer, position, chunk);
+      try {
+        await relayChunks(
+          transfer.size,
+          (...range) => files.readChunk(path, ...range),
+          (chunk, position) =>
+            self.call('writeChunk', transfer, position, chunk),
+        );
+        return transfer;
+      } catch (error) {
+        self.tell('endTransfer', transfer);
+        throw error;
       }
-      return transfer;
     },
 
     /** Writes a transfer that a call gave to a private file. */
@@ -68,11 +84,13 @@ export default store('Page')
       const {files} = self.env.device;
       try {
         await files.writeText(path, '');
-        for (const range of chunksOf(transfer.size)) {
-          await files.appendChunk(
-            path,
-            await self.call('readChunk', transfer, ...range),
-          );
+        await relayChunks(
+          transfer.size,
+          (...range) => self.call('readChunk', transfer, ...range),
+          chunk => files.appendChunk(path, chunk),
+        );
+        if ((await files.size(path)) !== transfer.size) {
+          throw new Error('The file could not be written in full.');
         }
       } finally {
         self.tell('endTransfer', transfer);

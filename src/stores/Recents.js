@@ -1,40 +1,87 @@
-import {flow, types} from 'mobx-state-tree';
-import RecentDocument from './models/RecentDocument';
+import {detach, getSnapshot, types} from 'mobx-state-tree';
+import {newId} from '../utils/ids';
+import RecentDocument, {copyPathOf} from './models/RecentDocument';
 import {persist} from './persist';
 import {store} from './store';
 
 export default store('Recents', {documents: types.array(RecentDocument)})
+  .volatile(() => ({reorders: 0}))
   .views(self => ({
     withUri: uri => self.documents.find(recent => recent.uri === uri),
+    copyPath: ({uri}) => copyPathOf(uri, self.env.device.files),
   }))
-  .actions(self => ({
-    load: () => persist(self, 'RecentDocument'),
+  .actions(self => {
+    /** Deletes Deckle's copy of a file, or gives up its access to the user's own. */
+    async function letGo({uri}) {
+      const {documents, files} = self.env.device;
+      const {recovery, writing} = self.root;
+      const users = [...recovery.sessions, ...writing.pending];
+      if (self.copyPath({uri})) {
+        await files.remove(self.copyPath({uri}));
+      } else if (!users.some(user => user.uri === uri)) {
+        await documents.release(uri);
+      }
+    }
 
-    /** Puts a document first in the list. `path` is a private copy of its bytes. */
-    note: flow(function* ({id, uri, name, format}, path) {
-      const {files} = self.env.device;
-      const [sizeBytes, contentHash] = yield Promise.all([
-        files.size(path),
-        files.hash(path),
-      ]);
-      const others = self.documents.filter(
-        recent => recent.id !== id && recent.uri !== uri,
-      );
-      self.documents.replace([
-        {
-          id,
-          uri,
-          displayName: name,
-          format,
-          lastOpenedAt: Date.now(),
-          sizeBytes,
-          contentHash,
-        },
-        ...others,
-      ]);
-    }),
+    const isCopyOf = (entry, recent) =>
+      self.copyPath(recent) &&
+      (recent.id === entry.id ||
+        (recent.contentHash === entry.contentHash &&
+          recent.displayName === entry.displayName));
 
-    clear() {
-      self.documents.clear();
-    },
-  }));
+    return {
+      load: () => persist(self, 'RecentDocument'),
+
+      /** Puts a document first in the list, just after it was opened or saved. */
+      async note(document) {
+        const {files} = self.env.device;
+        const {id, uri, name, format, draft_path} = document;
+        const copy = self.copyPath(document);
+        try {
+          const [sizeBytes, contentHash] = await Promise.all([
+            files.size(draft_path),
+            document.expectedHash(),
+          ]);
+          if (copy && !self.withUri(uri)) {
+            await files.makeFolder(`${files.dataFolder}/copies`);
+            await files.copy(draft_path, copy);
+          }
+          self.putFirst({
+            id,
+            uri,
+            displayName: name,
+            format,
+            sizeBytes,
+            contentHash,
+          });
+        } catch {
+          self.root.banner.show({
+            tone: 'warning',
+            message: `“${name}” couldn’t be added to your recent documents. This device may be full.`,
+          });
+        }
+      },
+
+      putFirst(entry) {
+        for (const recent of [...self.documents]) {
+          if (recent.uri === entry.uri) {
+            detach(recent);
+          } else if (isCopyOf(entry, recent)) {
+            self.remove(recent);
+          } else if (recent.id === entry.id) {
+            // After Save as, the id follows the document, and the old file is one of its own.
+            const index = self.documents.indexOf(recent);
+            const renamed = {...getSnapshot(detach(recent)), id: newId()};
+            self.documents.splice(index, 0, renamed);
+          }
+        }
+        self.documents.unshift({...entry, lastOpenedAt: Date.now()});
+        self.reorders++;
+      },
+
+      // Detached and not destroyed, since its row may be drawn once more.
+      remove: recent => letGo(detach(recent)).catch(() => {}),
+
+      clear: () => Promise.all([...self.documents].reverse().map(self.remove)),
+    };
+  });

@@ -1,29 +1,33 @@
 import {safeFileName} from '../utils/file_names';
 import {newId} from '../utils/ids';
-import {FORMATS} from './enums/formats';
 import {store} from './store';
 
 /** Hands files to other apps. */
 export default store('Sharing')
   .views(self => ({
     get folder() {
-      return `${self.env.device.files.cacheFolder}/shared`;
+      return `${self.env.device.files.cacheFolder}/outgoing`;
     },
   }))
   .actions(self => {
-    // The other app takes the file's name from its path.
     async function share({name, mimeType}, writeTo) {
-      const {documents, files} = self.env.device;
-      const folder = `${self.folder}/${newId()}`;
-      const path = `${folder}/${safeFileName(name)}`;
-      await files.makeFolder(folder);
-      await writeTo(path);
-      await documents.share(path, {mimeType});
+      const {path} = await self.stage(name, writeTo);
+      await self.env.device.documents.share(path, {mimeType});
     }
 
     return {
       // Another app may read a copy long after the share sheet has closed.
       load: () => self.env.device.files.remove(self.folder).catch(() => {}),
+
+      /** Has a file written in a folder of its own, since other apps take its name from its path. */
+      async stage(displayName, writeTo) {
+        const name = safeFileName(displayName);
+        const folder = `${self.folder}/${newId()}`;
+        const path = `${folder}/${name}`;
+        await self.env.device.files.makeFolder(folder);
+        await writeTo(path);
+        return {name, folder, path};
+      },
 
       /** Offers a copy of a private file in the share sheet, as `{name, mimeType}`. */
       shareFile: (path, as) =>
@@ -32,8 +36,7 @@ export default store('Sharing')
       /** Shares the open document as it is on screen, saved or not. */
       async shareDocument() {
         const {banner, editor, page} = self.root;
-        const {name, format} = editor.document;
-        await share({name, ...FORMATS[format]}, async path =>
+        await share(editor.document.outward, async path =>
           page.receiveFile(await page.call('exportFile'), path),
         ).catch(({message}) =>
           banner.show({tone: 'error', title: 'Couldn’t share', message}),

@@ -1,7 +1,5 @@
 import {createCalls} from '../../src/editor/calls';
-import {statusReporter} from '../../src/editor/plugins/status';
-import {createState} from '../../src/editor/state';
-import {Transfers} from '../../src/editor/transfers';
+import {Session} from '../../src/editor/session';
 import {guard} from '../../src/editor/transforms/guard';
 import {createRpc} from '../../src/utils/rpc';
 
@@ -27,22 +25,21 @@ class HeadlessView {
   }
 }
 
+export const HEADLESS = {
+  createView: (_, state) => new HeadlessView(state),
+  viewPlugins: () => [],
+  reveal() {},
+};
+
 /**
  * Connects the Page store to the page's real calls, over the real bridge, with nothing drawn.
  * `calls` replaces those that need a DOM. Gives the page's session.
  */
 export function connectPage(page, calls) {
-  const session = {
-    transfers: new Transfers(),
-    emit: (event, payload) => app.$callEvent('emit', event, payload),
-    show(file) {
-      session.view?.destroy();
-      session.file = file;
-      session.view = new HeadlessView(
-        createState(file, [statusReporter(session)]),
-      );
-    },
-  };
+  const session = new Session(
+    (event, payload) => app.$callEvent('emit', event, payload),
+    HEADLESS,
+  );
   const app = createRpc(
     {...createCalls(session), ...calls},
     {post: page.receive, on: page.connect},

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {AppState, StyleSheet, View} from 'react-native';
 import editorPage from '../../../generated/editor_page.json';
 import {useDevice, useStore} from '../../stores/context';
 import {themedStyles, useTheme} from '../../theme';
@@ -8,7 +8,7 @@ import Loading from '../feedback/loading';
 
 /** The WebView that shows the document, connected to the Page store while it is mounted. */
 export default observer(function DocumentSurface() {
-  const {editor, page} = useStore();
+  const {editor, page, recovery} = useStore();
   const {PageView} = useDevice();
   const styles = useStyles();
   const theme = useTheme();
@@ -17,18 +17,27 @@ export default observer(function DocumentSurface() {
   useLayoutEffect(() => {
     page.connect(message => view.current?.postMessage(message));
     return page.disconnect;
-  }, [page]);
+  }, [page, page.restarts]);
   useEffect(() => page.tell('setTheme', theme), [page, page.is_ready, theme]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state !== 'active' && recovery.keepDraft(),
+    );
+    return () => subscription.remove();
+  }, [recovery]);
 
   return (
     <View style={styles.surface}>
       <PageView
+        key={page.restarts}
         ref={view}
         html={editorPage.html}
         onMessage={page.receive}
+        onTerminate={page.restart}
         style={styles.surface}
       />
-      {!editor.is_open && (
+      {(editor.is_loading || !page.is_ready) && (
         <Loading
           message="Opening…"
           style={[StyleSheet.absoluteFill, styles.surface]}

@@ -7,6 +7,7 @@ import {COLUMN, SPACE} from '../../theme';
 import RecentCell from '../cells/recent_cell';
 import EmptyState from '../feedback/empty_state';
 import Label from '../text/label';
+import RecoveredWork from './recovered_work';
 
 // A covered list has no height, and would take that as room for every row.
 const ROWS_WHILE_COVERED = 12;
@@ -22,6 +23,8 @@ export default observer(function RecentsList({header}) {
   return (
     <View style={styles.column}>
       <FlashList
+        // A list only repositions its rows, which a screen reader would read in the old order.
+        key={recents.reorders}
         data={rows}
         renderItem={renderRecent}
         keyExtractor={recent => recent.id}
@@ -29,6 +32,7 @@ export default observer(function RecentsList({header}) {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
+            <RecoveredWork />
             {header}
             <Label type="heading" role="heading" style={styles.heading}>
               Recent

@@ -51,6 +51,9 @@ export default store('EditSession', {
     get draft_path() {
       return `${self.folder}/${self.parsedModel.file}`;
     },
+    get was_shown() {
+      return Boolean(self.format);
+    },
     get can_replay() {
       return self.undoStack.build === editorPage.build;
     },
