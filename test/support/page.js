@@ -5,7 +5,7 @@ import {createRpc} from '../../src/utils/rpc';
 
 /** What calls and plugins use of an EditorView, with no DOM. */
 class HeadlessView {
-  dom = {blur() {}};
+  dom = Object.assign(new EventTarget(), {blur() {}});
 
   constructor(state) {
     this.state = state;
@@ -19,6 +19,8 @@ class HeadlessView {
   };
 
   focus() {}
+
+  hasFocus = () => false;
 
   destroy() {
     this.pluginViews.forEach(view => view?.destroy?.());
