@@ -1,93 +1,62 @@
-import groupBy from 'lodash-es/groupBy';
-import maxBy from 'lodash-es/maxBy';
-import sumBy from 'lodash-es/sumBy';
-import {Fragment, Mark} from 'prosemirror-model';
-import {isChip} from '../../formats/document/chips';
-import {runPropsOf, withRunProps} from '../../formats/document/runs';
-import {marks, schema} from '../../formats/document/schema';
-import {withoutRevisions} from '../../formats/docx/props';
+import {Fragment} from 'prosemirror-model';
+import {buildText} from '../../formats/document/build';
+import {marksOfEdit, standingOut} from './looks';
 import {occurrences, wordEdits} from './word_edits';
 
-const overlap = ({start, end}, {from, to}) =>
-  Math.min(end, to) - Math.max(start, from);
-
-const isLink = node => Boolean(marks.link.isInSet(node.marks));
-
-/** The run props that most of a paragraph's text has. */
-function usualProps(pieces) {
-  const plain = pieces.filter(({node}) => node.isText && !isLink(node));
-  const looks = groupBy(plain, ({node}) => runPropsOf(node.marks));
-  const lengthIn = props => sumBy(looks[props], ({node}) => node.nodeSize);
-  return maxBy(Object.keys(looks), lengthIn) ?? '';
-}
-
-/** Chips, links and formatted words that the new text still has, and where it has them. */
-function anchorsOf({text, pieces}, reworded) {
-  const usual = usualProps(pieces);
+/** Where the words that stand out are in both texts, if there is no doubt of it. */
+function anchorsOf(phrases, before, after) {
   const anchors = [];
-  for (const {node, start, end} of pieces) {
-    const words = text.slice(start, end).trim();
-    const standsOut =
-      isChip(node) || isLink(node) || runPropsOf(node.marks) !== usual;
-    const places = standsOut
-      ? [text, reworded].map(side => occurrences(side, words))
-      : [[]];
-    const isInOrder = places[1]?.[0] >= (anchors.at(-1)?.[1].end ?? 0);
-    if (isInOrder && places.every(found => found.length === 1)) {
-      const [old, fresh] = places.map(([at]) => ({
-        start: at,
-        end: at + words.length,
-      }));
-      if (old.start >= start && old.end <= end) {
-        anchors.push([old, fresh]);
-      }
+  for (const phrase of phrases) {
+    const places = [before, after].map(text => occurrences(text, phrase));
+    const isNext = ([at, another], side) =>
+      another === undefined && at >= (anchors.at(-1)?.[side].end ?? 0);
+    if (places.every(isNext)) {
+      anchors.push(
+        places.map(([at]) => ({start: at, end: at + phrase.length})),
+      );
     }
   }
   return anchors;
 }
 
-/** The edits that put `replacement` in a range of a readable paragraph, but for its chips' text. */
-export function editsFor({text, pieces}, range, replacement) {
-  const shifted = ({start, end, node}) => ({
-    node,
-    start: Math.max(0, start - range.from),
-    end: Math.max(0, end - range.from),
-  });
-  const part = {
-    text: text.slice(range.from, range.to),
-    pieces: pieces.map(shifted),
-  };
-  const isFixed = ({node, start, end}) =>
-    !node.isText && text.slice(start, end).trim();
-  const fixed = pieces.filter(isFixed);
-  return wordEdits(part.text, replacement, anchorsOf(part, replacement))
+/** An edit goes around tabs and line breaks. One that would change a chip's text is dropped. */
+function sparingAtoms(edit, {text, pieces}) {
+  const atoms = pieces.filter(
+    ({node, start, end}) => !node.isText && edit.from < end && edit.to > start,
+  );
+  if (atoms.some(({start, end}) => end - start > 1 || text[start].trim())) {
+    return [];
+  }
+  return [edit.from, ...atoms.map(({end}) => end)]
+    .map((from, index) => ({
+      from,
+      to: atoms[index]?.start ?? edit.to,
+      text: index === 0 ? edit.text : '',
+    }))
+    .filter(part => part.to > part.from || part.text);
+}
+
+/** The edits that put `replacement` in a range of a `readable` paragraph. */
+export function editsFor(paragraph, range, replacement) {
+  const {text, pieces} = paragraph;
+  const original = text.slice(range.from, range.to);
+  const phrases = standingOut(pieces).map(({start, end}) =>
+    text.slice(Math.max(start, range.from), Math.min(end, range.to)).trim(),
+  );
+  return wordEdits(
+    original,
+    replacement,
+    anchorsOf(phrases, original, replacement),
+  )
     .map(edit => ({
       ...edit,
       from: range.from + edit.from,
       to: range.from + edit.to,
     }))
-    .filter(
-      ({from, to}) => !fixed.some(({start, end}) => from < end && to > start),
-    );
+    .flatMap(edit => sparingAtoms(edit, paragraph));
 }
 
-/** New words look like those that they replace, or else like those around them. */
-function marksFor(edit, pieces) {
-  const texts = pieces.filter(({node}) => node.isText);
-  const touched = texts.filter(piece => overlap(piece, edit) >= 0);
-  const nearest = maxBy(touched, piece => overlap(piece, edit));
-  const isAmongAlike =
-    touched[0]?.start < edit.from &&
-    touched.at(-1).end > edit.to &&
-    Mark.sameSet(touched[0].node.marks, touched.at(-1).node.marks);
-  const markSet =
-    isAmongAlike || (nearest && overlap(nearest, edit) > 0)
-      ? nearest.node.marks
-      : withRunProps(Mark.none, usualProps(pieces));
-  return withRunProps(markSet, withoutRevisions(runPropsOf(markSet)));
-}
-
-/** A paragraph's content after `edits`, in order. Only text that shows is ever removed. */
+/** A paragraph's content after `edits`, which are in order. What does not show stays. */
 export function editedContent({content}, pieces, edits) {
   function offsetAt(index) {
     const piece = pieces.find(({end}) => end > index);
@@ -98,12 +67,12 @@ export function editedContent({content}, pieces, edits) {
   let last = 0;
   for (const edit of edits) {
     const [from, to] = [edit.from, edit.to].map(offsetAt);
-    nodes.push(...content.cut(last, from).content);
-    if (edit.text) {
-      nodes.push(schema.text(edit.text, marksFor(edit, pieces)));
-    }
+    nodes.push(
+      ...content.cut(last, from).content,
+      ...buildText(edit.text, marksOfEdit(edit, pieces)),
+    );
     content.nodesBetween(from, to, (node, offset) => {
-      if (!(node.isText && shown.has(offset))) {
+      if (!shown.has(offset)) {
         nodes.push(node);
       }
     });

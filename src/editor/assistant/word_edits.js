@@ -6,15 +6,21 @@ const MOST_DIFFERENCES = 2000;
 
 const segmenter = once(() => new Intl.Segmenter([], {granularity: 'word'}));
 
-/** Words, marks and single spaces, each with its place. Every kind of space is alike. */
-const tokensOf = (text, [from, to]) =>
-  [...segmenter().segment(text.slice(from, to))].flatMap(({segment, index}) =>
-    (segment.trim() ? [segment] : [...segment].fill(' ')).map((key, nth) => ({
-      key,
-      start: from + index + nth,
-      end: from + index + nth + key.length,
-    })),
+const token = (key, start) => ({key, start, end: start + key.length});
+
+/** Words and punctuation marks. The segmenter is slow, so plain Latin words skip it. */
+const wordsOf = (text, start) =>
+  [...text.matchAll(/\S+/g)].flatMap(({0: run, index: at}) =>
+    /^\w+$/.test(run)
+      ? token(run, start + at)
+      : Array.from(segmenter().segment(run), ({segment, index}) =>
+          token(segment, start + at + index),
+        ),
   );
+
+/** Every kind of space counts as the same, so that a tab or a hard space stays one. */
+const spacesOf = (text, start) =>
+  Array.from(text.matchAll(/\s/g), ({index}) => token(' ', start + index));
 
 /** What two lists of tokens have in common, as pairs of one from each. */
 function matchesOf(before, after) {
@@ -51,9 +57,9 @@ function gapsAround(matches, gap) {
 export function wordEdits(before, after, anchors = []) {
   const differs = ([old, fresh]) =>
     before.slice(...old) !== after.slice(...fresh);
-  const narrowBy = counts => gap => {
+  const narrowBy = tokensOf => gap => {
     const tokens = [before, after].map((text, side) =>
-      tokensOf(text, gap[side]).filter(counts),
+      tokensOf(text.slice(...gap[side]), gap[side][0]),
     );
     return gapsAround(matchesOf(...tokens), gap).filter(differs);
   };
@@ -61,8 +67,8 @@ export function wordEdits(before, after, anchors = []) {
   return (
     gapsAround(anchors, whole)
       // Words go first, or the diff would give a word up to match more spaces.
-      .flatMap(narrowBy(({key}) => key !== ' '))
-      .flatMap(narrowBy(({key}) => key === ' '))
+      .flatMap(narrowBy(wordsOf))
+      .flatMap(narrowBy(spacesOf))
       .map(([[from, to], fresh]) => ({from, to, text: after.slice(...fresh)}))
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../src/editor/assistant/suggestions';
 import {wordEdits} from '../../../src/editor/assistant/word_edits';
 import {bookmark, field, p, r, sdt} from '../../support/docx';
-import {edit, Editing} from '../../support/editing';
+import {edit, editFile, Editing} from '../../support/editing';
 
 const b = text => r(text, '<w:b/>');
 const link = text => `<w:hyperlink w:anchor="top">${r(text)}</w:hyperlink>`;
@@ -177,4 +177,25 @@ test('500 suggestions are one undo step, apart from typing before and after', as
   editing.type('!').run('undo');
   expect(editing.texts).toEqual(typed.map(text => text.replace('teh', 'the')));
   expect(editing.run('undo').texts).toEqual(typed);
+});
+
+test('the preview shows a tab that a rewrite would have dropped', async () => {
+  const editing = await edit(
+    p('<w:r><w:t>a b</w:t><w:tab/><w:t>c.</w:t></w:r>'),
+  );
+  const suggestions = [rewriteOf(editing, 'a.')];
+  const [{after}] = previewSuggestions(editing.state, suggestions);
+  applySuggestions(editing, suggestions);
+  expect([after.join(''), ...editing.texts]).toEqual(['a\t.', 'a\t.']);
+});
+
+test('a text file keeps its line ends and indents', async () => {
+  const editing = await editFile(
+    Buffer.from('\t- teh **cat**  \r\nend\r\n'),
+    'Notes.md',
+  );
+  applySuggestions(editing, [rewriteOf(editing, '\t- the big **cat**  ')]);
+  expect(Buffer.from(await editing.save()).toString()).toBe(
+    '\t- the big **cat**  \r\nend\r\n',
+  );
 });
