@@ -137,7 +137,7 @@ export default store('Assistant')
       }),
 
       showSource({target}) {
-        self.root.markdown_preview.hide();
+        self.root.markdownPreview.hide();
         self.root.page.tell('showParagraph', target);
       },
 
@@ -148,7 +148,7 @@ export default store('Assistant')
           forget(exchange);
         }
         const count = yield applying;
-        self.root.markdown_preview.hide();
+        self.root.markdownPreview.hide();
         self.env.device.toast(
           `${count} ${count === 1 ? 'change' : 'changes'} applied`,
         );

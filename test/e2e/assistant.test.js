@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import {completion} from '../support/ai_server';
 import {bodyOf, docx, p, r} from '../support/docx';
 import {withAiServer} from './support/with_ai_server';
@@ -156,4 +157,17 @@ test('Describe opens a draft with real headings, lists and tables, and no ad ove
   expect(await bodyOf(await phone.save())).toMatch(
     /Heading1.*<w:numPr>.*<w:tbl>/,
   );
+});
+
+test('a .doc can be briefed, and Fix offers to convert it', async () => {
+  const phone = await server.startApp();
+  await phone.open(fs.readFileSync('test/fixtures/letter.doc'), 'Letter.doc');
+  await phone.tap('AI assistant');
+  await phone.tap('Agree');
+  await phone.tap('Get brief');
+  await phone.sees('Cloud used');
+  await phone.tap('Fix', 'tab');
+  phone.willName('Letter.docx');
+  const {name} = await phone.download(() => phone.tap('Convert'));
+  expect(name).toBe('Letter.docx');
 });

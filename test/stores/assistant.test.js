@@ -142,3 +142,23 @@ test('a draft opens unsaved under a safe name, with a badge that ends with it', 
   await root.editor.close();
   expect(root.banner.current).toBeNull();
 });
+
+test('only the first 60,000 characters are sent, and the answer says so', async () => {
+  const {ai, run} = await startAssistant({body: clauses(700)});
+  const exchange = await run('ask', 'Who pays?');
+  expect(ai.calls[0].text.replace(/\n?\[\w+\] /g, '')).toHaveLength(60000);
+  expect(exchange.answer.isPartial).toBe(true);
+});
+
+test('a citation leaves the Markdown preview, to show its line', async () => {
+  const showParagraph = jest.fn();
+  const {assistant, root, run} = await startAssistant({
+    file: ['Notes.md', '# Notes\nNo pets.'],
+    calls: {showParagraph},
+  });
+  await root.markdownPreview.show();
+  assistant.showSource((await run('ask', 'Pets?')).citations[0]);
+  await settle();
+  expect(root.markdownPreview.is_shown).toBe(false);
+  expect(showParagraph).toHaveBeenCalledWith('p2');
+});
