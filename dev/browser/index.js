@@ -1,8 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {AppRegistry} from 'react-native';
 import {name} from '../../app.json';
-// A phone has this in its bundle, so the preview too must have it before going offline.
-import '../../generated/assistant_worker.json';
 import {createApp} from '../../src';
 import {followBrowserBack} from './back_button';
 import {device} from './device';

@@ -4,23 +4,28 @@ import AiRequests from './AiRequests';
 import Allowance from './Allowance';
 import Assistant from './Assistant';
 import Banner from './Banner';
+import Converting from './Converting';
 import Describing from './Describing';
 import Dialogs from './Dialogs';
 import Editor from './Editor';
 import Explanations from './Explanations';
+import Find from './Find';
 import FormPhoto from './FormPhoto';
 import Gate from './Gate';
 import Invoices from './Invoices';
 import Links from './Links';
+import MarkdownPreview from './MarkdownPreview';
 import Network from './Network';
 import OnDevice from './OnDevice';
 import Opening from './Opening';
 import Page from './Page';
 import Pictures from './Pictures';
+import Places from './Places';
 import Recents from './Recents';
 import Recognition from './Recognition';
 import Recovery from './Recovery';
 import Reports from './Reports';
+import Review from './Review';
 import Saving from './Saving';
 import Scan from './Scan';
 import Settings from './Settings';
@@ -35,31 +40,36 @@ const STORES = {
   allowance: Allowance,
   assistant: Assistant,
   banner: Banner,
+  converting: Converting,
   describing: Describing,
   dialogs: Dialogs,
   editor: Editor,
   explanations: Explanations,
-  gate: Gate,
+  find: Find,
   formPhoto: FormPhoto,
+  gate: Gate,
   invoices: Invoices,
   links: Links,
+  markdownPreview: MarkdownPreview,
   network: Network,
   onDevice: OnDevice,
   opening: Opening,
   page: Page,
   pictures: Pictures,
+  places: Places,
   recents: Recents,
-  recovery: Recovery,
   recognition: Recognition,
+  recovery: Recovery,
   reports: Reports,
+  review: Review,
   saving: Saving,
   scan: Scan,
   settings: Settings,
   sharing: Sharing,
-  writing: Writing,
-  zoom: Zoom,
   signature: Signature,
   templates: Templates,
+  writing: Writing,
+  zoom: Zoom,
 };
 
 export default types

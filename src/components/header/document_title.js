@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useWindowDimensions, View} from 'react-native';
 import {useStore} from '../../stores/context';
-import {themedStyles} from '../../theme';
+import {TARGET, themedStyles} from '../../theme';
 import Row from '../layout/row';
 import Label from '../text/label';
 
@@ -9,9 +9,12 @@ import Label from '../text/label';
 const ROOM_FOR_BUTTONS = 150;
 
 export default observer(function DocumentTitle() {
-  const {editor} = useStore();
+  const {editor, markdownPreview} = useStore();
   const styles = useStyles();
-  const maxWidth = useWindowDimensions().width - ROOM_FOR_BUTTONS;
+  const maxWidth =
+    useWindowDimensions().width -
+    ROOM_FOR_BUTTONS -
+    (markdownPreview.is_available ? TARGET : 0);
   return (
     <Row style={{maxWidth}}>
       <Label

@@ -5,11 +5,12 @@ import {SPACE, themedStyles} from '../../theme';
 import AssistantButton from '../assistant/assistant_button';
 import ContextBar from './context_bar';
 import HideKeyboardButton from './hide_keyboard_button';
+import MarkdownTools from './markdown_tools';
 import ToolButton from './tool_button';
 import ToolDivider from './tool_divider';
 import WordTools from './word_tools';
 
-const TOOLS = {docx: WordTools};
+const TOOLS = {docx: WordTools, md: MarkdownTools};
 
 export default observer(function EditorToolbar() {
   const {document, is_open, status, run} = useStore().editor;

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {themedStyles} from '../../theme';
 import Tappable from '../controls/tappable';
 import Icon from '../icon';
@@ -19,27 +20,28 @@ export default function ToolButton({
       aria-label={label}
       aria-pressed={isOn}
       accessibilityState={{selected: isOn}}
-      style={[styles.tool, isOn && styles.on]}
       {...props}>
-      {icon ? (
-        <Icon name={icon} size={21} color={color} />
-      ) : (
-        <Label type="strong" color={color} allowFontScaling={false}>
-          {glyph}
-        </Label>
-      )}
-      {children}
+      <View style={[styles.face, isOn && styles.on]}>
+        {icon ? (
+          <Icon name={icon} size={21} color={color} />
+        ) : (
+          <Label type="strong" color={color} allowFontScaling={false}>
+            {glyph}
+          </Label>
+        )}
+        {children}
+      </View>
     </Tappable>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  tool: {
+  face: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 13,
-    borderWidth: 3,
-    borderColor: colors.card,
+    margin: 3,
+    borderRadius: 10,
   },
   on: {backgroundColor: colors.accent},
 }));

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
+import StructureTools from './structure_tools';
 import ToolButton from './tool_button';
 import ToolDivider from './tool_divider';
 
@@ -47,28 +48,7 @@ export default observer(function WordTools() {
         )}
       </ToolButton>
       <ToolDivider />
-      {[1, 2, 3].map(level => (
-        <ToolButton
-          key={level}
-          label={`Heading ${level}`}
-          glyph={`H${level}`}
-          isOn={status.heading === level}
-          onPress={running('heading', {level})}
-        />
-      ))}
-      <ToolDivider />
-      <ToolButton
-        label="Bulleted list"
-        icon="bulleted_list"
-        isOn={status.list === 'bullet'}
-        onPress={running('list', {kind: 'bullet'})}
-      />
-      <ToolButton
-        label="Numbered list"
-        icon="numbered_list"
-        isOn={status.list === 'decimal'}
-        onPress={running('list', {kind: 'decimal'})}
-      />
+      <StructureTools />
       <ToolButton
         label="Decrease indent"
         icon="outdent"

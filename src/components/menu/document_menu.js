@@ -7,19 +7,29 @@ import Icon from '../icon';
 
 const showing = sheet => () => SheetManager.show(sheet);
 
-function sectionsFor({editor, saving, scan, sharing}) {
-  const isWord = editor.document.format === 'docx';
-  const isEditable = editor.document.format !== 'doc';
+function sectionsFor({editor, find, saving, scan, sharing}) {
+  const {format} = editor.document;
+  const isEditable = format !== 'doc';
   return [
     [
       isEditable && {title: 'Save', onPress: saving.save},
       isEditable && {title: 'Save as', onPress: saving.saveAs},
       {title: 'Share', onPress: sharing.shareDocument},
     ],
-    [{title: 'Zoom', onPress: showing('zoom')}],
+    [
+      {title: isEditable ? 'Find and replace' : 'Find', onPress: find.open},
+      isEditable && {title: 'Review changes', onPress: showing('review')},
+      format !== 'txt' && {title: 'Outline', onPress: showing('outline')},
+      format.startsWith('doc') && {
+        title: 'Headers and footers',
+        onPress: showing('headers-and-footers'),
+      },
+      {title: 'Word count', onPress: showing('word-count')},
+      {title: 'Zoom', onPress: showing('zoom')},
+    ],
     [
       isEditable && {title: 'Scan', onPress: scan.open},
-      isWord && {title: 'Sign', onPress: showing('signature')},
+      format === 'docx' && {title: 'Sign', onPress: showing('signature')},
     ],
   ]
     .map(items => items.filter(Boolean))

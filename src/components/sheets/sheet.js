@@ -1,7 +1,11 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {View} from 'react-native';
-import ActionSheet, {ScrollView, useSheetRef} from 'react-native-actions-sheet';
+import ActionSheet, {
+  FlatList,
+  ScrollView,
+  useSheetRef,
+} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
 import {COLUMN, SPACE, themedStyles} from '../../theme';
 import IconButton from '../controls/icon_button';
@@ -14,13 +18,15 @@ const BACKDROP = {'aria-hidden': true, tabIndex: -1};
 
 /**
  * The frame of every bottom sheet. `header` and `footer` stay put while `children` scroll.
- * A `tall` one keeps its height, whatever it holds.
+ * A `tall` one keeps its height, whatever it holds. A long `list`, given as a FlatList's
+ * props, takes the place of `children` unless it is empty.
  */
 export default observer(function Sheet({
   title,
   header,
   footer,
   tall,
+  list,
   scrollProps,
   children,
   ...props
@@ -62,12 +68,20 @@ export default observer(function Sheet({
           />
         </Row>
         {header}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-          {...scrollProps}>
-          {children}
-        </ScrollView>
+        {list?.data?.length > 0 ? (
+          <FlatList
+            initialNumToRender={20}
+            contentContainerStyle={styles.content}
+            {...list}
+          />
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            {...scrollProps}>
+            {children}
+          </ScrollView>
+        )}
         {footer}
       </View>
     </ActionSheet>

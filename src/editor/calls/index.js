@@ -1,8 +1,13 @@
 import {appearanceCalls} from './appearance';
 import {assistantCalls} from './assistant';
+import {convertingCalls} from './converting';
 import {editingCalls} from './editing';
 import {fileCalls} from './files';
+import {findingCalls} from './finding';
+import {markdownCalls} from './markdown';
 import {onDeviceCalls} from './on_device';
+import {readingCalls} from './reading';
+import {reviewingCalls} from './reviewing';
 import {scanningCalls} from './scanning';
 import {signingCalls} from './signing';
 import {templateCalls} from './templates';
@@ -12,11 +17,16 @@ import {transferCalls} from './transfers';
 export const createCalls = session => ({
   ...appearanceCalls(session),
   ...assistantCalls(session),
+  ...convertingCalls(session),
   ...editingCalls(session),
   ...fileCalls(session),
+  ...findingCalls(session),
+  ...markdownCalls(session),
+  ...onDeviceCalls(session),
+  ...readingCalls(session),
+  ...reviewingCalls(session),
   ...scanningCalls(session),
   ...signingCalls(session),
-  ...onDeviceCalls(session),
   ...templateCalls(session),
   ...transferCalls(session),
 });

@@ -9,6 +9,7 @@ import {undoStep} from './edit_command';
 import {insertBlocks} from './insert_blocks';
 import {removeLink, setLink} from './links';
 import {indent, toggleList} from './lists';
+import {MARKDOWN_COMMANDS} from './markdown';
 import {align, clearFormatting, toggleHeading} from './paragraph_format';
 import {insertPicture, resizePicture} from './pictures';
 import {setFormat, toggleFormat} from './run_format';
@@ -63,7 +64,7 @@ const WORD_COMMANDS = {
 
 const BY_FORMAT = {
   docx: {...TEXT_COMMANDS, ...WORD_COMMANDS},
-  md: TEXT_COMMANDS,
+  md: {...TEXT_COMMANDS, ...MARKDOWN_COMMANDS},
   txt: TEXT_COMMANDS,
   doc: {},
 };

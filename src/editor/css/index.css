@@ -5,3 +5,4 @@
 @import './tables.css';
 @import './objects.css';
 @import './spotlight.css';
+@import './search.css';

@@ -1,11 +1,10 @@
 import {nanoid} from 'nanoid/non-secure';
-import {Fragment} from 'prosemirror-model';
 import {Plugin} from 'prosemirror-state';
-import {buildParagraph} from '../../formats/document/build';
 import {nodes} from '../../formats/document/schema';
 import {visibleText} from '../../formats/document/visible_text';
 import {html} from '../../formats/layout/html';
 import {readHtml} from '../clipboard/read_html';
+import {selectedBlocks} from '../clipboard/selected_blocks';
 import {writeHtml} from '../clipboard/write_html';
 import {undoStep} from '../commands/edit_command';
 import {insertBlocks, insertLines} from '../commands/insert_blocks';
@@ -14,31 +13,6 @@ import {typingMarks} from '../commands/typing';
 import {clearSelection} from '../transforms/delete_around';
 import {duplicate} from '../transforms/duplicate';
 import {fileOf} from './opened_file';
-
-/** The selected blocks. Of a table that is only partly selected, just the paragraphs. */
-function selectedBlocks({doc, selection: {from, to}}) {
-  const blocks = [];
-  doc.nodesBetween(from, to, (node, pos) => {
-    const isWhole =
-      from <= pos && pos + node.nodeSize <= to && node.type.isInGroup('block');
-    if (isWhole || node.isTextblock) {
-      blocks.push(
-        isWhole
-          ? node
-          : node.cut(
-              Math.max(from - pos - 1, 0),
-              Math.min(to - pos - 1, node.content.size),
-            ),
-      );
-    }
-    return !isWhole && !node.isTextblock;
-  });
-  return Fragment.fromArray(
-    blocks.length === 1 && blocks[0].isTextblock
-      ? [buildParagraph(blocks[0].content)]
-      : blocks,
-  );
-}
 
 const plainText = block =>
   block.type === nodes.table

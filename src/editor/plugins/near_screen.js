@@ -11,6 +11,8 @@ const PIXELS_PER_POINT = 1.45;
 const ROOM_ON_A_PHONE = 247;
 const FIRST_SCREEN = 2500;
 
+export const drawnRange = state => key.getState(state);
+
 function decorations(state, decorator) {
   const {from, to, room} = key.getState(state);
   const ends = [state.selection.from, state.selection.to];

@@ -3,6 +3,7 @@ import {Plugin} from 'prosemirror-state';
 import {cautionsOf} from '../../formats/docx/cautions';
 import {alignmentOf} from '../../formats/layout/paragraph_style';
 import {linkAt} from '../commands/links';
+import {markdownStatus} from '../commands/markdown';
 import {firstParagraph} from '../commands/paragraph_format';
 import {selectedPicture} from '../commands/pictures';
 import {formatAtSelection} from '../commands/run_format';
@@ -30,7 +31,9 @@ const statusOf = state => ({
   can_undo: undoDepth(state) > 0,
   can_redo: redoDepth(state) > 0,
   has_selection: !state.selection.empty,
-  ...wordStatus(state),
+  ...(fileOf(state).format === 'md'
+    ? markdownStatus(state)
+    : wordStatus(state)),
 });
 
 /** Tells the app what its toolbar should show, only when that changes. */

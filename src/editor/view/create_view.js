@@ -5,6 +5,8 @@ import {caretInView} from '../plugins/caret_in_view';
 import {clipboard} from '../plugins/clipboard';
 import {keyboard} from '../plugins/keyboard';
 import {nearScreen} from '../plugins/near_screen';
+import {readingPlace} from '../plugins/reading_place';
+import {search} from '../plugins/search';
 import {taps} from '../plugins/taps';
 import {textInput} from '../plugins/text_input';
 import {guard, refusalOf} from '../transforms/guard';
@@ -17,6 +19,8 @@ export const viewPlugins = session => [
   clipboard(),
   taps(session),
   caretInView(),
+  search(session),
+  readingPlace(session),
 ];
 
 // For elements that the browser adds as it edits. Pasted HTML has a reader of its own.

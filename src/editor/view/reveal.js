@@ -1,5 +1,5 @@
 import {pastMarkers} from '../commands/deleting';
-import {draw, drawNearScreen} from '../plugins/near_screen';
+import {draw, drawNearScreen, drawnRange} from '../plugins/near_screen';
 
 const CARET_MARGIN = 32;
 
@@ -36,3 +36,18 @@ export function keepCaretInView(view) {
   }
   return true;
 }
+
+export function revealIfHidden(view, pos) {
+  const {from, to} = drawnRange(view.state);
+  const rect = from <= pos && pos < to && rectAt(view, pos);
+  if (!rect || rect.top < 0 || rect.bottom > window.innerHeight) {
+    reveal(view, pos);
+  }
+}
+
+/** The position at the start of the first line on screen. */
+export const positionAtTop = view =>
+  window.scrollY > 0
+    ? (view.posAtCoords({left: view.dom.firstChild.offsetLeft + 1, top: 12})
+        ?.pos ?? 0)
+    : 0;

@@ -1,14 +1,19 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
+import {SheetManager} from 'react-native-actions-sheet';
+import ConvertBanner from '../../components/editor/convert_banner';
 import DocumentSurface from '../../components/editor/document_surface';
 import PinchZoom from '../../components/editor/pinch_zoom';
+import {usePageEvent} from '../../components/editor/use_page_event';
+import FindBar from '../../components/find/find_bar';
 import EditorToolbar from '../../components/keyboard/editor_toolbar';
 import Screen from '../../components/layout/screen';
+import MarkdownPreview from '../../components/markdown/markdown_preview';
 import {useStore} from '../../stores/context';
 
 export default observer(function Editor({navigation}) {
-  const {editor, saving} = useStore();
+  const {editor, find, markdownPreview, saving} = useStore();
 
   usePreventRemove(editor.is_dirty || saving.is_saving, async ({data}) => {
     if (await editor.confirmLeave()) {
@@ -16,11 +21,19 @@ export default observer(function Editor({navigation}) {
     }
   });
   useEffect(() => editor.close, [editor]);
+  usePageEvent('noteTapped', payload => SheetManager.show('note', {payload}));
+  usePageEvent('shortcut', name =>
+    ({find: find.open, save: saving.save})[name](),
+  );
 
   return (
-    <Screen footer={<EditorToolbar />}>
+    <Screen footer={!markdownPreview.is_shown && <EditorToolbar />}>
+      {find.is_open && <FindBar />}
+      <ConvertBanner />
       <PinchZoom>
-        <DocumentSurface />
+        <MarkdownPreview>
+          <DocumentSurface />
+        </MarkdownPreview>
       </PinchZoom>
     </Screen>
   );

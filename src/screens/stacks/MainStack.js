@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import BackButton from '../../components/header/back_button';
+import DocumentActions from '../../components/header/document_actions';
 import DocumentTitle from '../../components/header/document_title';
-import DocumentMenu from '../../components/menu/document_menu';
 import SettingsButton from '../../components/settings/settings_button';
 import {TYPE} from '../../theme';
 import Describe from '../describe/Describe';
@@ -31,7 +31,7 @@ const HOME = {
 const EDITOR = {
   headerShadowVisible: true,
   headerTitle: () => <DocumentTitle />,
-  headerRight: () => <DocumentMenu />,
+  headerRight: () => <DocumentActions />,
 };
 
 export default function MainStack() {

@@ -1,0 +1,66 @@
+import {reaction} from 'mobx';
+import {counted} from '../utils/counted';
+import {store} from './store';
+
+/** Find and replace. */
+export default store('Find')
+  .volatile(() => ({
+    is_open: false,
+    query: '',
+    replacement: '',
+    match_case: false,
+    count: 0,
+    index: 0,
+  }))
+  .actions(self => {
+    async function replaceWith(call) {
+      const {replaced, locked} = await self.root.page.call(
+        call,
+        self.replacement,
+      );
+      if (locked > 0) {
+        self.root.banner.show({
+          icon: 'lock',
+          title: replaced > 0 && `Replaced ${replaced}`,
+          message: `Left ${counted(locked, 'match', 'matches')} in locked content, such as a field or a tracked change.`,
+        });
+      }
+      return locked === 0 && replaced;
+    }
+
+    return {
+      load() {
+        const {editor, page} = self.root;
+        page.on('found', self.update);
+        reaction(() => editor.document, self.close);
+        reaction(
+          () => [self.is_open ? self.query : '', {matchCase: self.match_case}],
+          search => editor.is_open && page.tell('find', ...search),
+        );
+      },
+
+      update(changes) {
+        Object.assign(self, changes);
+      },
+
+      open() {
+        self.root.markdownPreview.hide();
+        self.is_open = true;
+      },
+
+      close() {
+        self.is_open = false;
+      },
+
+      step: direction => self.root.page.tell('findNext', direction),
+
+      replace: () => replaceWith('replaceCurrent'),
+
+      async replaceAll() {
+        const replaced = await replaceWith('replaceAll');
+        if (replaced) {
+          self.env.device.toast(`Replaced ${replaced}`);
+        }
+      },
+    };
+  });
