@@ -1,5 +1,14 @@
 import {design} from './design';
-import {given, optional, p, quiet, strong, styled, unless} from './markup';
+import {
+  BREAK,
+  given,
+  optional,
+  p,
+  quiet,
+  strong,
+  styled,
+  unless,
+} from './markup';
 
 /** A design whose `Date` draws the rule under the letterhead. */
 export const letterDesign = ({accent, rule = 1.5, styles, text, ...rest}) =>
@@ -14,7 +23,6 @@ export const letterDesign = ({accent, rule = 1.5, styles, text, ...rest}) =>
           name: 'Date',
           before: 10,
           after: 12,
-          tight: true,
           rules: {top: {color: accent, width: rule, gap: 20}},
         },
         Subject: {
@@ -40,8 +48,11 @@ export const COMPANY_LETTERHEAD = [
   styled('Title', '{{company}}'),
   optional('Letterhead', 'companyAddress'),
   optional('Letterhead', 'contact'),
-  styled('Date', '{{date}}'),
-  optional('Date', 'reference', quiet('Ref. ')),
+  styled(
+    'Date',
+    '{{date}}',
+    given('reference', BREAK, quiet('Ref. '), '{{reference}}'),
+  ),
 ];
 
 /** From a person's letterhead down to the greeting. */

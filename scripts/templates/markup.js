@@ -32,6 +32,8 @@ export const strong = text => run(text, 'Strong');
 
 export const quiet = text => run(text, 'Quiet');
 
+export const BREAK = w('r', {}, w('br'));
+
 export const TAB = w('r', {}, w('tab'));
 
 /** A paragraph in a style, of text and runs. */

@@ -97,7 +97,7 @@ export const templateStyles = accent => ({
     rules: {top: {color: QUIET, gap: 4}},
   },
   TableText: IN_TABLE,
-  TableLabel: {...IN_TABLE, color: QUIET},
+  TableLabel: {...IN_TABLE, color: QUIET, right: 8},
   TableHeading: {...IN_TABLE, ...SMALL_CAPS, color: 'FFFFFF', keepNext: true},
   Layout: {type: 'table', padding: [0, 0]},
   Facts: {type: 'table', padding: [2, 0]},

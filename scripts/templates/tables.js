@@ -54,8 +54,8 @@ export const columns = (...widths) => ({
 });
 
 /** A table of `[label, key, text]` facts, which leaves out those that have no value. */
-export function facts(style, entries, {labelWidth = 30, fill} = {}) {
-  const {table, row} = columns(labelWidth, 100 - labelWidth);
+export function facts(style, entries, {fill} = {}) {
+  const {table, row} = columns(35, 65);
   const rows = entries.map(([label, key, text = `{{${key}}}`]) =>
     given(
       key,

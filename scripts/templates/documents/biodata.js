@@ -30,7 +30,7 @@ export default design({
   frame: GOLD,
   text: {font: 'Cambria', after: 4},
   styles: {
-    Title: {size: 28},
+    Title: {right: 8},
     Introduction: {italic: true, color: QUIET, before: 4, right: 8},
     Label: {size: 10, tracking: 2.5, color: '85661F', before: 0},
     Heading1: {

@@ -1,6 +1,5 @@
 import {design} from '../design';
 import {
-  each,
   given,
   givenAny,
   items,
@@ -9,8 +8,9 @@ import {
   strong,
   styled,
 } from '../markup';
-import {HAIRLINE, INK, QUIET} from '../styles';
-import {cell, columns, END, sideBySide} from '../tables';
+import {INK, QUIET} from '../styles';
+import {END, sideBySide} from '../tables';
+import {invoiceItems} from './invoice_items';
 
 const accent = '134E5E';
 const RIGHT = {align: 'right', after: 0, leading: 1.05};
@@ -21,7 +21,8 @@ const labelled = (style, entries) =>
 const SELLER = [
   styled('Party', '{{seller}}'),
   optional('Address', 'sellerAddress'),
-  optional('Address', 'contact'),
+  optional('Address', 'phone'),
+  optional('Address', 'email'),
   labelled('Address', [
     ['GSTIN', 'sellerGstin'],
     ['State', 'sellerState'],
@@ -52,45 +53,6 @@ const SUPPLY = [
   ]),
 ];
 
-function lines() {
-  const {table, row} = columns(38, 13, 17, 10, 22);
-  const heading = (text, index) =>
-    cell(styled(index ? 'FigureHeading' : 'TableHeading', text), {
-      fill: accent,
-    });
-  const sumRow = (labelStyle, amountStyle, fill) =>
-    row([
-      cell(styled(labelStyle, '{{label}}'), {span: 4, fill}),
-      cell(styled(amountStyle, '{{amount}}'), {fill}),
-    ]);
-  const item = [
-    styled('TableText', '{{description}}'),
-    optional('Detail', 'hsn', 'HSN/SAC '),
-  ];
-  const figures = [
-    ['{{quantity}}', given('unit', ' {{unit}}')],
-    '{{rate}}',
-    '{{gst}}',
-    '{{amount}}',
-  ];
-  return table(
-    'Items',
-    row(['Description', 'Qty', 'Rate (₹)', 'GST', 'Amount (₹)'].map(heading), {
-      isHeader: true,
-    }),
-    each(
-      'lines',
-      row(
-        [item, ...figures.map(text => styled('Figure', text))].map(blocks =>
-          cell(blocks, {underline: HAIRLINE}),
-        ),
-      ),
-    ),
-    each('steps', sumRow('SumLabel', 'Figure')),
-    given('total', sumRow('Total', 'Total', 'E6F1F3')),
-  );
-}
-
 const PAYMENT = [
   given('hasPayment', styled('Label', 'Pay to')),
   labelled('Address', [
@@ -111,10 +73,11 @@ export default design({
   accent,
   text: {size: 10.5, after: 4},
   styles: {
-    Title: {size: 22, caps: true, tracking: 1, align: 'right', after: 4},
-    Party: {size: 16, bold: true, color: INK, before: 4, after: 4, leading: 1},
+    Title: {size: 18, caps: true, align: 'right', after: 4},
+    Party: {size: 16, bold: true, color: INK, before: 2, after: 4, leading: 1},
     LabelRight: {basedOn: 'Label', align: 'right'},
     Detail: {size: 9},
+    Unit: {basedOn: 'Detail', align: 'right'},
     Figure: RIGHT,
     FigureHeading: {basedOn: 'TableHeading', align: 'right'},
     SumLabel: {...RIGHT, color: QUIET, keepNext: true},
@@ -132,7 +95,7 @@ export default design({
   body: [
     sideBySide([SELLER, HEADING], [BUYER, SUPPLY]),
     styled('Label', 'Goods and services'),
-    lines(),
+    invoiceItems({accent, tint: 'E6F1F3'}),
     styled('Label', 'Amount in words'),
     styled('Address', strong('{{totalInWords}}')),
     given(

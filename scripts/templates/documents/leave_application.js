@@ -19,8 +19,8 @@ export default letterDesign({
       [
         ['Dates', 'dates'],
         ['Length of leave', 'days'],
-        ['Work covered by', 'cover'],
-        ['Contact while away', 'reachAt'],
+        ['Covered by', 'cover'],
+        ['Reach me on', 'reachAt'],
       ],
       {fill: 'EDF6F4'},
     ),

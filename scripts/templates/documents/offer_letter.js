@@ -23,7 +23,7 @@ export default letterDesign({
     p(
       'We are pleased to offer you the position of ',
       strong('{{role}}'),
-      ' at {{company}}, on these terms:',
+      ' at {{company}}, on the terms below.',
     ),
     facts(
       'Ruled',
@@ -36,7 +36,7 @@ export default letterDesign({
         ['Probation', 'probation', '{{probation}} from the joining date'],
         ['Notice period', 'notice', '{{notice}}, on either side'],
       ],
-      {fill: 'EFF4FE', labelWidth: 26},
+      {fill: 'EFF4FE'},
     ),
     styled(
       'AfterTable',

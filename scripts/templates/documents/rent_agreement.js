@@ -121,7 +121,6 @@ export default design({
     party('tenant', 'Tenant'),
     styled('Heading1', 'Terms'),
     CLAUSES,
-    headed('Schedule of furniture and fittings', 'ListBullet', 'fittings'),
     styled('Heading1', 'Signatures'),
     styled(
       'LeadIn',
@@ -135,5 +134,6 @@ export default design({
       ],
     ),
     END,
+    headed('Schedule of furniture and fittings', 'ListBullet', 'fittings'),
   ],
 });

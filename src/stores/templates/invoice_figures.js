@@ -2,8 +2,6 @@ import Big from 'big.js';
 import {formatState} from '../../utils/gst/states';
 import {lineTotal, statesOf, totalsOf} from '../../utils/gst/totals';
 import {formatAmount, formatRupees, rupeesInWords} from '../../utils/rupees';
-import {joined} from './content';
-import {contactLine} from './letter_fields';
 
 const percentOf = line => line.gst ?? line.otherGst;
 
@@ -46,12 +44,9 @@ export function deriveInvoice(values, printed) {
     })),
     subtotal: formatRupees(totals.subtotal),
     totalInWords: rupeesInWords(totals.total),
-    contact: contactLine(printed),
     sellerState: from ? formatState(from) : '',
     placeOfSupply: to ? formatState(to) : '',
     isReverseCharge: values.reverseCharge === 'Yes',
-    hasPayment: Boolean(
-      joined([printed.bank, printed.account, printed.ifsc, printed.upi]),
-    ),
+    hasPayment: ['bank', 'account', 'ifsc', 'upi'].some(key => values[key]),
   };
 }
