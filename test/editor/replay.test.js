@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {closeHistory, redo, undo} from 'prosemirror-history';
 import {TextSelection} from 'prosemirror-state';
-import {COMMANDS} from '../../src/editor/commands';
 import {deleteBackward} from '../../src/editor/commands/deleting';
 import {splitParagraph} from '../../src/editor/commands/enter';
+import {toggleFormat} from '../../src/editor/commands/run_format';
 import {typeText} from '../../src/editor/commands/typing';
 import {Session} from '../../src/editor/session';
 import {openFile} from '../../src/formats/open_file';
@@ -28,7 +28,7 @@ const ACTIONS = {
   ),
   enter: splitParagraph,
   backspace: deleteBackward,
-  bold: COMMANDS.bold(),
+  bold: toggleFormat('bold'),
   undo,
   redo,
 };
