@@ -50,6 +50,9 @@ export default store('Opening').actions(self => {
   const open = (document, obtain) =>
     inTurn(async () => {
       const {editor, recovery} = self.root;
+      if (editor.holds(document)) {
+        return true;
+      }
       const isOpen =
         (await editor.confirmLeave()) &&
         (await editor
@@ -95,7 +98,7 @@ export default store('Opening').actions(self => {
 
     /** Takes `{text}` or a file. One that `isOnLoan` is copied at once, and the copy is listed. */
     async receive({uri, name, text, isOnLoan}) {
-      const {documents, files} = self.env.device;
+      const {files} = self.env.device;
       if (!uri) {
         const note = await begin({name: 'Shared text.txt'});
         return open(note, () =>
@@ -108,7 +111,8 @@ export default store('Opening').actions(self => {
         return openAndList(document, obtain);
       }
       const copied = obtain();
-      copied.finally(() => documents.release(uri)).catch(() => {});
+      const giveBack = () => self.root.recents.letGo(uri);
+      copied.then(giveBack, giveBack);
       return openAndList(document, () => copied);
     },
 

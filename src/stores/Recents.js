@@ -11,18 +11,6 @@ export default store('Recents', {documents: types.array(RecentDocument)})
     copyPath: ({uri}) => copyPathOf(uri, self.env.device.files),
   }))
   .actions(self => {
-    /** Deletes Deckle's copy of a file, or gives up its access to the user's own. */
-    async function letGo({uri}) {
-      const {documents, files} = self.env.device;
-      const {recovery, writing} = self.root;
-      const users = [...recovery.sessions, ...writing.pending];
-      if (self.copyPath({uri})) {
-        await files.remove(self.copyPath({uri}));
-      } else if (!users.some(user => user.uri === uri)) {
-        await documents.release(uri);
-      }
-    }
-
     const isCopyOf = (entry, recent) =>
       self.copyPath(recent) &&
       (recent.id === entry.id ||
@@ -80,7 +68,24 @@ export default store('Recents', {documents: types.array(RecentDocument)})
       },
 
       // Detached and not destroyed, since its row may be drawn once more.
-      remove: recent => letGo(detach(recent)).catch(() => {}),
+      remove: recent => self.letGo(detach(recent).uri),
+
+      /** Deletes Deckle's copy of a file, or gives up access that it no longer needs. */
+      async letGo(uri) {
+        const {documents, files} = self.env.device;
+        const {recovery, writing} = self.root;
+        const copy = self.copyPath({uri});
+        const users = [
+          ...self.documents,
+          ...recovery.sessions,
+          ...writing.pending,
+        ];
+        if (copy || !users.some(user => user.uri === uri)) {
+          await (copy ? files.remove(copy) : documents.release(uri)).catch(
+            () => {},
+          );
+        }
+      },
 
       clear: () => Promise.all([...self.documents].reverse().map(self.remove)),
     };

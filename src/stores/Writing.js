@@ -1,44 +1,14 @@
 import {detach, types} from 'mobx-state-tree';
-import PendingSave from './models/PendingSave';
+import PendingSave, {MISMATCH} from './models/PendingSave';
 import {persist, stored} from './persist';
 import {store} from './store';
 
-const MISMATCH = 'The file did not read back as it was written.';
-
 /** Writes to the user's own files. Each write is read back, and none leaves a file half done. */
-export default store('Writing', {pending: types.array(PendingSave)}).actions(
-  self => {
-    async function accept(save) {
-      save.session?.markSaved(save.draft);
-      await stored(self.root.recovery).catch(() => {});
-    }
-
-    const wantsOldVersion = ({name}) =>
-      self.root.dialogs.ask({
-        title: 'A save was interrupted',
-        message: `“${name}” may be damaged, or another app may have changed it since. Put back the version from before that save?`,
-        choices: [
-          {label: 'Put it back', value: true, kind: 'primary'},
-          {label: 'Keep it as it is', value: false, kind: 'plain'},
-        ],
-      });
-
-    async function settle(save) {
-      const found = await save.inspect();
-      if (found === save.draft.hash) {
-        await accept(save);
-      } else if (found !== save.oldHash) {
-        const isWanted = (await save.isTorn()) || (await wantsOldVersion(save));
-        if (isWanted === undefined) {
-          return;
-        }
-        if (isWanted) {
-          await save.rollBack();
-        }
-      }
-      save.update({draft: null});
-    }
-
+export default store('Writing', {pending: types.array(PendingSave)})
+  .views(self => ({
+    pendingFor: uri => self.pending.filter(save => save.uri === uri),
+  }))
+  .actions(self => {
     function offerOldVersion(save) {
       const {banner} = self.root;
       const forget = () => {
@@ -81,30 +51,6 @@ export default store('Writing', {pending: types.array(PendingSave)}).actions(
         return self.pending[self.pending.length - 1];
       },
 
-      /** Writes a session's draft over the file that `save` has backed up. */
-      async commit(save) {
-        const {documents, files} = self.env.device;
-        const {draft_path, parsedModel} = save.session;
-        const hash = await files.hash(draft_path);
-        save.update({draft: {hash, edits: parsedModel.edits}});
-        await stored(self);
-        const failure = await documents
-          .overwrite(save.uri, draft_path)
-          .catch(error => error);
-        const found = await save.inspect().catch(() => null);
-        if (found === hash) {
-          await accept(save);
-        } else if (found !== save.oldHash) {
-          await save
-            .rollBack()
-            .catch(error => Promise.reject(failure ?? error));
-        }
-        save.update({draft: null});
-        if (found !== hash) {
-          throw failure ?? new Error(MISMATCH);
-        }
-      },
-
       /** Deletes the old bytes, unless the file is still at risk. What fails is left to `repair`. */
       async end(save) {
         if (!save.draft) {
@@ -123,10 +69,10 @@ export default store('Writing', {pending: types.array(PendingSave)}).actions(
 
       /** Finishes or rolls back any save to `uri` that was interrupted. */
       async repair(uri) {
-        for (const save of self.pending.filter(each => each.uri === uri)) {
+        for (const save of self.pendingFor(uri)) {
           await save.inTurn(async () => {
             if (save.draft) {
-              await settle(save).catch(() => offerOldVersion(save));
+              await save.settle().catch(() => offerOldVersion(save));
             }
             await self.end(save);
           });
@@ -163,5 +109,4 @@ export default store('Writing', {pending: types.array(PendingSave)}).actions(
         }
       },
     };
-  },
-);
+  });

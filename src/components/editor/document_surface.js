@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useRef} from 'react';
 import {AppState, StyleSheet, View} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
 import editorPage from '../../../generated/editor_page.json';
 import {useDevice, useStore} from '../../stores/context';
 import {themedStyles, useTheme} from '../../theme';
@@ -26,6 +27,12 @@ export default observer(function DocumentSurface() {
     );
     return () => subscription.remove();
   }, [recovery]);
+  // A file may be shared in while a sheet is open on the last one.
+  useEffect(() => {
+    if (editor.arriving) {
+      SheetManager.hideAll();
+    }
+  }, [editor.arriving]);
 
   return (
     <View style={styles.surface}>
