@@ -43,7 +43,7 @@ export default store('Saving')
           ? 'replace'
           : await askAboutConflict(document);
       if (choice === 'replace') {
-        await self.root.writing.commit(save);
+        await save.commit();
         return true;
       }
       return choice === 'elsewhere' && writeElsewhere(document);

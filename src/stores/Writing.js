@@ -13,7 +13,7 @@ export default store('Writing', {pending: types.array(PendingSave)})
       const {banner} = self.root;
       const forget = () => {
         banner.dismiss();
-        save.update({draft: null});
+        save.markSafe();
         return self.end(save);
       };
       const keepCopy = () =>
