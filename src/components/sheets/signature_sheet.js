@@ -72,7 +72,7 @@ export default observer(function SignatureSheet({sheetId}) {
         )}
       </Row>
       <Label type="caption" color="quiet">
-        Your signature stays on this device until you delete it.
+        Kept on this device until you delete it.
       </Label>
       <Button
         kind="primary"
