@@ -7,10 +7,13 @@ const LANGUAGES = {Latin: 'eng', Devanagari: 'hin+eng'};
 // Tesseract finds letters even in wood grain and shadows, but is unsure of them.
 const LEAST_CONFIDENCE = 40;
 
+// Its English model has no bullet, and reads one as whatever is nearest.
+const MISREAD_BULLET = /^[®©«»¢e] /;
+
 const workerFor = memoize(script => startTesseract(LANGUAGES[script]));
 
 const toLine = ({text, baseline, rowAttributes}) => ({
-  text,
+  text: text.replace(MISREAD_BULLET, '• '),
   left: baseline.x0,
   right: baseline.x1,
   top: baseline.y0 - rowAttributes.rowHeight,

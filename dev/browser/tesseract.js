@@ -10,7 +10,13 @@ import wasmUrl from 'tesseract.js-core/tesseract-core-simd-lstm.wasm?url';
 const CACHE = 'tesseract';
 const QUIET = {debug_file: '/dev/null'};
 
-const download = async url => (await fetch(url)).blob();
+function download(url) {
+  const blob = fetch(url).then(response => response.blob());
+  // A reload may cut it short, which is no error unless a scan is waiting for it.
+  blob.catch(() => {});
+  return blob;
+}
+
 const scriptUrl = (...parts) =>
   URL.createObjectURL(new Blob(parts, {type: 'text/javascript'}));
 
