@@ -191,12 +191,13 @@ describe('a letter that LibreOffice saved', () => {
     ]);
   });
 
-  test('keeps its picture at its size', () => {
+  test('keeps its picture, with its size and its crop', () => {
     const [{attrs}] = findAll(
       editing.file.doc,
       node => node.type === nodes.picture,
     );
     expect([attrs.width, attrs.height].map(Math.round)).toEqual([72, 36]);
+    expect(attrs.crop).toEqual([0, expect.closeTo(0.24), 0, 0]);
     expect(atob(parts[attrs.part])).toMatch(/^.PNG.*IEND....$/s);
   });
 
@@ -206,8 +207,9 @@ describe('a letter that LibreOffice saved', () => {
     expect(body).toContain('<w:pgSz w:w="11906" w:h="16838"/>');
   });
 
-  test('keeps the words of its text box', () => {
+  test('keeps the words of its text box, in a colour that shows', () => {
     expect(editing.texts).toContain('Keep this notice');
+    expect(body).not.toContain('FFFFFF');
   });
 
   test('names what the copy leaves out', () => {

@@ -44,13 +44,13 @@ class Part {
     this.relate('hyperlink', url.replaceAll(' ', '%20'), 'External'),
   );
 
-  pictureXml({image, width, height, description}) {
+  pictureXml({image, width, height, ...shape}) {
     const additions = {
       nextDrawingId: () => ++this.owner.lastDrawingId,
       embed: () => this.relate('image', this.owner.addImage(image)),
     };
     return writePicture(
-      {attrs: {width: pointsOf(width), height: pointsOf(height), description}},
+      {attrs: {...shape, width: pointsOf(width), height: pointsOf(height)}},
       {additions, namespaces: TRANSITIONAL},
     );
   }

@@ -1,5 +1,5 @@
 import sortedIndexBy from 'lodash-es/sortedIndexBy';
-import {tag} from '../../xml/write_xml';
+import {tag, valueTag} from '../../xml/write_xml';
 import {blocksXml, placeInTable} from './blocks';
 import {InlineWriter} from './inlines';
 import {around} from './properties';
@@ -33,6 +33,13 @@ function paragraphRanges({text, sectionBreaks}, story) {
   return start < end ? [...ranges, {start, end, mark: end - 1}] : ranges;
 }
 
+/** A text box's words follow the paragraph that held it. Without its fill, white would not show. */
+const textBoxXml = (box, context) =>
+  storyXml(box, context).replaceAll(
+    valueTag('w:color', 'FFFFFF'),
+    valueTag('w:color', 'auto'),
+  );
+
 function convertParagraph({start, end, mark}, inlines, context) {
   const {doc, styles, revisions} = context;
   const {sprms} = doc.paragraphAt(mark);
@@ -47,8 +54,9 @@ function convertParagraph({start, end, mark}, inlines, context) {
     (section ? sectionXml(section) : '');
   const runs = inlines.xml(start, end, style);
   const content = bookmarksXml(doc, start, mark + 1) + runs;
-  // A text box is a drawing, but its words are kept, after the paragraph that held it.
-  const boxes = inlines.textBoxes.splice(0).map(box => storyXml(box, context));
+  const boxes = inlines.textBoxes
+    .splice(0)
+    .map(box => textBoxXml(box, context));
   return {
     xml: tag('w:p', {}, around('w:pPr', props) + content) + boxes.join(''),
     isEmpty: start === end,

@@ -1,4 +1,4 @@
-import {bits, Cursor, NO_BYTES, u32, u8, utf16} from './bytes';
+import {bits, Cursor, i32, NO_BYTES, u32, u8, utf16} from './bytes';
 
 /** Record types of [MS-ODRAW]. */
 export const RECORD = {
@@ -14,6 +14,8 @@ export const RECORD = {
 
 const IMAGE_TYPES = {0xf01d: 'jpeg', 0xf02a: 'jpeg', 0xf01e: 'png'};
 const OPTION = {text: 0x80, image: 0x104, description: 0x381};
+// From the top, right, bottom and left, in 65,536ths.
+const CROP_OPTIONS = [0x100, 0x103, 0x101, 0x102];
 const NO_RECORD = {instance: 0, bytes: NO_BYTES};
 
 export const readRecord = cursor => ({
@@ -52,13 +54,15 @@ export function readOptions(shape) {
   const cursor = new Cursor(bytes);
   const options = new Map(
     cursor
-      .repeat(instance, () => [cursor.u16(), cursor.u32()])
+      .repeat(instance, () => [cursor.u16(), i32(cursor.take(4))])
       .map(([id, value]) => [
         bits(id, 0, 14),
         {value, data: cursor.take(bits(id, 15) ? value : 0)},
       ]),
   );
+  const crop = CROP_OPTIONS.map(id => (options.get(id)?.value ?? 0) / 2 ** 16);
   return {
+    crop: crop.some(Boolean) ? crop : null,
     imageNumber: options.get(OPTION.image)?.value,
     textNumber: bits(options.get(OPTION.text)?.value, 16, 16),
     description: utf16(options.get(OPTION.description)?.data).split('\0')[0],
