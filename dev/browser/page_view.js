@@ -49,7 +49,7 @@ function forwardTouches({target: frame}) {
   }
 }
 
-export function PageView({ref, html, onMessage}) {
+export function PageView({ref, html, onMessage, onTerminate}) {
   const frame = useRef(null);
 
   useImperativeHandle(ref, () => ({
@@ -62,6 +62,10 @@ export function PageView({ref, html, onMessage}) {
     window.addEventListener('message', receive);
     return () => window.removeEventListener('message', receive);
   }, [onMessage]);
+  useLayoutEffect(() => {
+    window.addEventListener('terminate-page', onTerminate);
+    return () => window.removeEventListener('terminate-page', onTerminate);
+  }, [onTerminate]);
 
   return (
     <iframe

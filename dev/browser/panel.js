@@ -1,5 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {CameraSwitch} from './camera';
+import {FileTools} from './file_tools';
 import {OfflineSwitch} from './network';
 import {SERVICE_STAND_INS} from './services';
 
@@ -13,6 +14,7 @@ export function Panel() {
   return (
     useWindowDimensions().width > 500 && (
       <>
+        <FileTools />
         <CameraSwitch />
         <OfflineSwitch />
         <h2>Stand-ins in use</h2>

@@ -27,7 +27,7 @@ export default store('Converting')
     start() {
       addDisposer(
         self,
-        reaction(() => self.is_offered, self.askWhatIsLeftOut),
+        reaction(() => self.root.editor.current, self.askWhatIsLeftOut),
       );
     },
 
