@@ -11,6 +11,7 @@ import {taps} from '../plugins/taps';
 import {textInput} from '../plugins/text_input';
 import {guard, refusalOf} from '../transforms/guard';
 import {viewsFor} from './node_views';
+import {keepCaretInView} from './reveal';
 
 export const viewPlugins = session => [
   nearScreen(session.file),
@@ -44,6 +45,10 @@ export function createView(session, state) {
     dispatchTransaction(tr) {
       const safe = guard(this.state, tr);
       this.updateState(this.state.apply(safe));
+      // ProseMirror scrolls only with the focus, and a picture or a scan goes in without it.
+      if (safe.scrolledIntoView && !this.hasFocus()) {
+        keepCaretInView(this);
+      }
       if (refusalOf(safe)) {
         session.emit('locked', {reason: refusalOf(safe)});
       }
