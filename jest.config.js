@@ -24,6 +24,10 @@ module.exports = {
       testMatch: ['<rootDir>/test/e2e/**/*.test.js'],
       ...inBrowser,
     }),
+    project('webkit', {
+      testMatch: ['<rootDir>/test/webkit/**/*.test.js'],
+      globalSetup: './test/support/build_generated.js',
+    }),
     project('corpus', {
       testMatch: ['<rootDir>/test/corpus/**/*.test.js'],
       ...inBrowser,

@@ -8,11 +8,8 @@ export default store('Explanations').actions(self => ({
     const {editor, page} = self.root;
     page.on('locked', self.explainLock);
     reaction(
-      () =>
-        editor.is_open &&
-        editor.document.format === 'docx' &&
-        editor.document.session_id,
-      isOpen => isOpen && self.caution(editor.status.cautions),
+      () => editor.current,
+      document => document && self.caution(editor.status.cautions),
     );
   },
 

@@ -20,7 +20,7 @@ export default store('Places', {places: types.array(Place)})
       await persist(self, 'Place');
       page.on('place', self.moveTo);
       reaction(
-        () => editor.is_open && editor.document,
+        () => editor.current,
         document => document && self.returnTo(document.id),
       );
       reaction(

@@ -26,7 +26,9 @@ export default store('Zoom')
     },
 
     pinch(scale) {
-      self.set(self.pinched_from * scale);
+      if (self.pinched_from) {
+        self.set(self.pinched_from * scale);
+      }
     },
 
     endPinch() {

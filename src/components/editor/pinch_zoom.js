@@ -16,6 +16,11 @@ import {useStore} from '../../stores/context';
 import {SPACE, themedStyles} from '../../theme';
 import Label from '../text/label';
 
+function spanOf([first, second = first]) {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y) || 1;
+}
+
 const Percent = observer(() => (
   <Label type="strong" color="ground">
     {useStore().zoom.percent}%
@@ -27,6 +32,7 @@ export default function PinchZoom({children}) {
   const {beginPinch, pinch, endPinch} = useStore().zoom;
   const styles = useStyles();
   const opacity = useSharedValue(0);
+  const firstSpan = useSharedValue(1);
   const scrolling = useNativeGesture({});
   const pinching = usePinchGesture({
     simultaneousWith: scrolling,
@@ -35,9 +41,16 @@ export default function PinchZoom({children}) {
       opacity.set(1);
       scheduleOnRN(beginPinch, focalX, focalY);
     },
-    onUpdate: ({scale}) => {
+    // The gesture's own scale leaves out how far the fingers moved before it was recognised.
+    onTouchesDown: ({allTouches}) => {
       'worklet';
-      scheduleOnRN(pinch, scale);
+      firstSpan.set(spanOf(allTouches));
+    },
+    onTouchesMove: ({allTouches}) => {
+      'worklet';
+      if (allTouches.length === 2) {
+        scheduleOnRN(pinch, spanOf(allTouches) / firstSpan.get());
+      }
     },
     onDeactivate: () => {
       'worklet';

@@ -4,7 +4,7 @@ import {isLocked} from '../../formats/document/chips';
 import {findAll} from '../../formats/document/walk';
 import {rowSpan} from '../../formats/docx/table_grid';
 import {TWIPS_PER_POINT} from '../../formats/docx/units';
-import {deleteAround} from '../transforms/delete_around';
+import {caretNear, deleteAround} from '../transforms/delete_around';
 import {changeTo} from '../transforms/difference';
 import {refuse} from '../transforms/guard';
 import {
@@ -24,7 +24,10 @@ export const insertTable = ({rows, columns}) =>
       times(rows, () => times(columns, () => [])),
       widthAvailable(state) * TWIPS_PER_POINT,
     );
-    insertBlocks(tr, [table]);
+    // A table does not take the place of selected text.
+    insertBlocks(tr.setSelection(caretNear(tr.doc, tr.selection.to, -1)), [
+      table,
+    ]);
     return selectCell(tr, tr.selection.$from.before() - table.nodeSize, 0, 0);
   });
 

@@ -7,7 +7,7 @@ export const PHONE = {
   locale: 'en-GB',
 };
 
-function selectInPage(root, {text, collapse}) {
+export function selectInPage(root, {text, collapse}) {
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
