@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {memo} from 'react';
 import {Text} from 'react-native';
 import {RADIUS, SPACE, themedStyles} from '../../theme';
 import Label from '../text/label';
@@ -21,7 +22,7 @@ const marked = (parts, style) =>
     ),
   );
 
-function Correction({lead, before, after, tail, reason}) {
+const Correction = memo(({lead, before, after, tail, reason}) => {
   const styles = useStyles();
   return (
     <>
@@ -37,9 +38,9 @@ function Correction({lead, before, after, tail, reason}) {
       </Label>
     </>
   );
-}
+});
 
-function Rewrite({before, after}) {
+const Rewrite = memo(({before, after}) => {
   const styles = useStyles();
   return (
     <>
@@ -55,7 +56,7 @@ function Rewrite({before, after}) {
       <Label>{marked(after, styles.added)}</Label>
     </>
   );
-}
+});
 
 export default observer(function SuggestionCell({suggestion}) {
   const styles = useStyles();

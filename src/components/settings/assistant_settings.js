@@ -12,10 +12,12 @@ import NoteCard from './note_card';
 
 const Consent = observer(() => {
   const {gate, settings} = useStore();
-  return settings.aiConsent ? (
+  const {aiConsent, consentAt} = settings;
+  const since = consentAt ? ` (${describeMoment(consentAt)})` : '';
+  return aiConsent ? (
     <NoteCard
       title="AI consent"
-      text={`Agreed: ${describeMoment(settings.consentAt)}. Text goes to the cloud only when you tap an AI action.`}>
+      text={`Given${since}. Text goes to the cloud only when you tap an AI action.`}>
       <Button
         kind="danger"
         label="Revoke consent"
