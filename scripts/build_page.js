@@ -1,11 +1,8 @@
 const {createHash} = require('node:crypto');
-const fs = require('node:fs');
 const path = require('node:path');
 const {buildSync} = require('esbuild');
+const {ROOT, writeGenerated} = require('./generated');
 const {spellingData} = require('./spelling_data');
-
-const ROOT = path.resolve(__dirname, '..');
-const GENERATED = path.join(ROOT, 'generated');
 
 const sha256 = (text, encoding) =>
   createHash('sha256').update(text).digest(encoding);
@@ -32,16 +29,11 @@ const pageHtml = (script, css) => `<!doctype html><html lang="en"><head>
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=1, user-scalable=no">
 <title>Document</title><style>${css}</style></head><body><script>${script}</script></body></html>`;
 
-function writeGenerated(name, value) {
-  fs.mkdirSync(GENERATED, {recursive: true});
-  fs.writeFileSync(path.join(GENERATED, name), JSON.stringify(value));
-}
-
 function bundle(entry, minify) {
   const {outputFiles, metafile} = buildSync({
     absWorkingDir: ROOT,
     entryPoints: [entry],
-    outdir: GENERATED,
+    outdir: 'generated',
     target: ['chrome100', 'safari15.5'],
     loader: {'.woff2': 'dataurl', '.woff': 'empty'},
     legalComments: 'none',

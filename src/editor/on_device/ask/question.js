@@ -1,8 +1,9 @@
-import {findAmounts, hasNumber, NUMBER_WORD} from '../text/amounts';
+import {findAmounts, NUMBER_WORD} from '../text/amounts';
 import {findDates} from '../text/dates';
 import {anyOf, pattern} from '../text/patterns';
 import {termsIn} from '../text/terms';
 
+const NUMBER = pattern('i')`\d | \b${NUMBER_WORD}\b`;
 const PERIOD = pattern('i')`
   (?:\d|\b${NUMBER_WORD})\)?[\s-](?:\w+\s)?(?:minute|hour|day|week|month|year)`;
 const TIME_OR_DAY = /\d(?::\d\d|\s?[ap]\.?m\b|(?:st|nd|rd|th)\b)/i;
@@ -19,7 +20,7 @@ const KINDS = [
     holds: text => TIME_OR_DAY.test(text) || findDates(text).length > 0,
   },
   {cue: 'e-?mail', holds: text => text.includes('@')},
-  {cue: 'how_many', holds: hasNumber},
+  {cue: 'how_many', holds: text => NUMBER.test(text)},
   {cue: 'who whom whose', holds: text => NAME.test(text)},
   {
     cue: 'how_much amounts? costs? prices?',

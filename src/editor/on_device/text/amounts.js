@@ -43,10 +43,11 @@ const FORMS = [
     (?!\s(?:people|men|women|children|(?!plus|towards|across)[a-z]{3,}s)\b)`,
 ];
 
-const ANY_NUMBER = pattern('i')`\d | \b(?:${NUMBER_WORD}|${SCALE})\b`;
-
-export const hasNumber = text => ANY_NUMBER.test(text);
+// One quick test spares most sentences all of the above.
+const HINT = pattern('iu')`
+  \p{Sc} | /- | (?:\b|\d)Rs | ${CODE} |
+  ${anyOf('rupee dollar pound euro paise pence cent lakh lac crore LPA')}`;
 
 /** Where a text names sums of money, as `{start, end}`. */
 export const findAmounts = text =>
-  hasNumber(text) ? findAny(text, FORMS) : [];
+  HINT.test(text) ? findAny(text, FORMS) : [];

@@ -22,7 +22,6 @@ const CERTAIN = [
   pattern('i')`\d\s(?!may|march)${anyOf(MONTHS)} | \d-${MONTH}-\d`,
   pattern('')`\d([/-])\d\d?\1\d\d | \d\.\d\d?\.${YEAR} | \d/${YEAR}`,
   pattern('i')`${anyOf(WEEKDAYS)} | tomorrow | next\s(?:week|month)`,
-  pattern('i')`within\s.{1,20}(?:day|week|month|year)`,
 ];
 
 // What chrono does not read.
@@ -36,9 +35,8 @@ const OTHER_FORMS = [
     \b(?:${MONTH}\s+|FY\s?)?${YEAR}
     (?:\s?(?:[-–—/]|to)\s?(?:${YEAR}|present)|[-–/]\d\d)\b(?![-/]\w)`,
   // Q3 2025, March ’04, 1990s
-  pattern(
-    'g',
-  )`\b(?:Q[1-4]|FY|${MONTH})\s?(?:${YEAR}|['’]\d\d)\b | \b${YEAR}s\b`,
+  pattern('g')`
+    \b(?:Q[1-4]|FY|${MONTH})\s?(?:${YEAR}|['’]\d\d)\b | \b${YEAR}s\b`,
   // in March
   pattern('g')`
     (?<before>\b(?:${LEAD_IN}|In|By)[\s-])${anyOf(MONTHS)}\b(?!,?\s\d)`,
@@ -49,11 +47,14 @@ const OTHER_FORMS = [
     (?<before>^|\b[a-z]+\s+)${YEAR}(?!\w|[,./-]\d|\s[A-Z]|\s(?!prices)[a-z]{3,}s\b)`,
   // within thirty (30) working days
   pattern('gi')`
-    \bwithin\s[\w-]+\s(?:\(\d+\)\s)?(?:(?:business|working|calendar)\s)?
-    (?:day|week|month|year)s?\b`,
+    \bwithin\s(?:a\speriod\sof\s|the\snext\s)?[\w-]+\s
+    (?:\(\d+\)\s)?(?:(?:business|working|calendar)\s)?
+    (?:hour|day|week|month|year)s?\b`,
   // the 5th of every month
   pattern('gi')`\b${DAY}\s(?:day\s)?of\s(?:each|every)\s(?:\w+\s){0,2}month`,
 ];
+
+const HINT = pattern('')`\d | [Ww]ithin | WITHIN | ${MONTH}`;
 
 // What comes before a number that only looks like a date: Flat no. 2004, INV-2024-15.
 const REFERENCE = /(?:\b(?:[Nn]o|number)\.?:?\s*|#|[A-Z]{2}-|[A-Za-z]\/)$/;
@@ -77,7 +78,7 @@ const chronoSpans = text =>
 export function findDates(text) {
   const spans = mergeSpans([
     ...chronoSpans(text),
-    ...findAny(text, OTHER_FORMS),
+    ...(HINT.test(text) ? findAny(text, OTHER_FORMS) : []),
   ]).filter(span => !isReference(text, span));
   // The 2000 of "for 2000 rupees" is no year.
   const sums = spans.length ? findAmounts(text) : [];

@@ -2,20 +2,22 @@ import {anyOf, pattern, spansOf} from './patterns';
 
 const BREAK = /[.!?।]["'’”)\]]?\s+(?![\s\p{Ll}])|[。\n]/gu;
 
-const ABBREVIATION = pattern('i')`^[\d.]+$ | (?:^|[\s(.])${anyOf(`
+const ABBREVIATION = pattern('i')`(?:^|[\s(.])${anyOf(`
   [a-z] mr mrs ms dr prof sr jr st smt shri rs re no nos pvt ltd inc co corp
   vs viz approx art sec para fig vol col pp jan feb mar apr jun jul aug sept? oct nov dec
 `)}\.$`;
+
+const CLAUSE_NUMBER = /^[\d.]{1,12}$/;
+
+const endsSentence = text =>
+  !ABBREVIATION.test(text.slice(-9)) && !CLAUSE_NUMBER.test(text);
 
 const LONGEST_HEADING = 70;
 
 /** The sentences of a text, as `{text, start}`. "Rs. 500" and "Dr. Rao" stay whole. */
 export function splitSentences(text) {
   const ends = spansOf(text, BREAK)
-    .filter(
-      ({start}) =>
-        !ABBREVIATION.test(text.slice(Math.max(0, start - 8), start + 1)),
-    )
+    .filter(({start}) => endsSentence(text.slice(0, start + 1)))
     .map(({end}) => end);
   return [0, ...ends]
     .map((start, index) => {
