@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {SPACE} from '../../theme';
 import Sheet from '../sheets/sheet';
@@ -11,9 +11,13 @@ import PanelFooter from './panel_footer';
 import TabBar from './tab_bar';
 import {useScrollToNews} from './use_scroll_to_news';
 
+// On a phone on its side the tabs scroll too, to leave room for answers and the keyboard.
+const SHORT_SCREEN = 480;
+
 export default observer(function AssistantSheet() {
   const {assistant} = useStore();
   const {tab, obstacle, latest} = assistant;
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const isChat = tab === 'ask';
   const {id, status} = latest?.request ?? {};
   const scrollProps = useScrollToNews(
@@ -21,6 +25,16 @@ export default observer(function AssistantSheet() {
     isChat,
   );
 
+  const top = (
+    <>
+      <TabBar />
+      {assistant.is_on_device ? (
+        <OnDeviceLine />
+      ) : (
+        <AllowanceLine obstacle={obstacle} />
+      )}
+    </>
+  );
   const notice = (
     <ObstacleNotice
       obstacle={obstacle}
@@ -32,17 +46,9 @@ export default observer(function AssistantSheet() {
       tall
       title="AI assistant"
       scrollProps={scrollProps}
-      header={
-        <View style={styles.header}>
-          <TabBar />
-          {assistant.is_on_device ? (
-            <OnDeviceLine />
-          ) : (
-            <AllowanceLine obstacle={obstacle} />
-          )}
-        </View>
-      }
+      header={!isShort && <View style={styles.header}>{top}</View>}
       footer={<PanelFooter />}>
+      {isShort && top}
       {!isChat && notice}
       <PanelContent />
       {isChat && notice}
