@@ -1,3 +1,4 @@
+import {format} from 'date-fns/format';
 import {ensure} from '../../utils/input_error';
 import {formatNumber, formatRupees, rupeesInWords} from '../../utils/rupees';
 import {
@@ -12,12 +13,7 @@ export const REQUIRED = {required: true};
 /** Shares its row with a neighbour where there is room. */
 export const HALF = {half: true};
 
-const LONG_DATE = {day: 'numeric', month: 'long', year: 'numeric'};
-
-// The documents are in English, whatever the phone's language.
-export const formatDate = day => day.toLocaleDateString('en-GB', LONG_DATE);
-
-const weekdayOf = day => day.toLocaleDateString('en-GB', {weekday: 'long'});
+export const formatDate = day => format(day, 'd MMMM yyyy');
 
 export const counted = (count, unit) =>
   `${count} ${unit}${count === 1 ? '' : 's'}`;
@@ -75,7 +71,7 @@ export const date = kindOfField({
   placeholder: 'DD/MM/YYYY',
   read: readDate,
   print: formatDate,
-  explain: day => `${weekdayOf(day)}, ${formatDate(day)}`,
+  explain: day => format(day, 'EEEE, d MMMM yyyy'),
 });
 
 /** The date that a document bears, which is today unless it is changed. */

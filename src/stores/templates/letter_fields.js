@@ -15,6 +15,13 @@ export const CONTACT = [phone('phone', 'Phone'), email('email', 'Email')];
 export const contactLine = printed =>
   joined([printed.city, printed.phone, printed.email, printed.website]);
 
+export const APPLICANT = [
+  name('name', 'Full name', REQUIRED),
+  name('headline', 'Headline', {placeholder: 'e.g. Senior Accountant'}),
+  name('city', 'City'),
+  ...CONTACT,
+];
+
 export const EMPLOYEE = section('About you', [
   name('name', 'Full name', REQUIRED),
   name('role', 'Job title'),

@@ -6,19 +6,14 @@ import {
   REQUIRED,
   section,
 } from '../fields';
-import {addressee, CONTACT, contactLine} from '../letter_fields';
+import {addressee, APPLICANT, contactLine} from '../letter_fields';
 
 export default {
   id: 'cover_letter',
   category: 'Career',
   title: 'Cover letter',
   fields: [
-    ...section('About you', [
-      name('name', 'Full name', REQUIRED),
-      name('headline', 'Headline', {placeholder: 'e.g. Senior Accountant'}),
-      name('city', 'City'),
-      ...CONTACT,
-    ]),
+    ...section('About you', APPLICANT),
     ...addressee(REQUIRED),
     ...section('Your letter', [
       name('role', 'Role you are applying for', REQUIRED),

@@ -9,7 +9,7 @@ import {
   section,
   text,
 } from '../fields';
-import {CONTACT, contactLine} from '../letter_fields';
+import {APPLICANT, contactLine} from '../letter_fields';
 
 export default {
   id: 'resume',
@@ -17,10 +17,7 @@ export default {
   title: 'Resume/CV',
   fields: [
     ...section('About you', [
-      name('name', 'Full name', REQUIRED),
-      name('headline', 'Headline', {placeholder: 'e.g. Senior Accountant'}),
-      name('city', 'City'),
-      ...CONTACT,
+      ...APPLICANT,
       text('website', 'Website or profile', {keyboard: 'url'}),
       paragraphs('summary', 'Summary', {
         hint: 'Two or three sentences on what you do best.',
