@@ -67,6 +67,12 @@ module.exports = {
     {files: ['scripts/**', 'test/**', 'bench/**'], env: {node: true}},
     {files: ['test/**'], env: {jest: true}},
     {
+      files: ['bench/*.js'],
+      rules: {
+        'import/no-extraneous-dependencies': ['error', {packageDir: __dirname}],
+      },
+    },
+    {
       files: [
         'src/editor/**',
         'dev/**',

@@ -3,7 +3,8 @@ const path = require('node:path');
 const {packages: locked} = require('../package-lock.json');
 const {ROOT, writeGenerated} = require('./generated');
 
-const NOTICE_FILE = /^((un)?licen[cs]e|copying|notice)\b(?!.*\.[cm]?js$)/i;
+const NOTICE_FILE =
+  /^((un)?licen[cs]e|copy(ing|right)|notice)\b(?!.*\.[cm]?js$)/i;
 
 function noticeIn(folder) {
   return fs
