@@ -6,6 +6,11 @@ const emuSize = ({width, height}) => ({
   cy: Math.round(height * EMU_PER_POINT),
 });
 
+function cropXml({crop}) {
+  const [t, r, b, l] = crop?.map(share => Math.round(share * 100000)) ?? [];
+  return crop ? tag('a:srcRect', {t, r, b, l}) : '';
+}
+
 function newDrawing(attrs, {additions, namespaces: {a, pic, r, wp}}) {
   const id = additions.nextDrawingId();
   const name = `Picture ${id}`;
@@ -16,7 +21,7 @@ function newDrawing(attrs, {additions, namespaces: {a, pic, r, wp}}) {
   });
   const picture =
     `<pic:nvPicPr>${tag('pic:cNvPr', {id, name})}<pic:cNvPicPr/></pic:nvPicPr>` +
-    `<pic:blipFill>${image}<a:stretch><a:fillRect/></a:stretch></pic:blipFill>` +
+    `<pic:blipFill>${image}${cropXml(attrs)}<a:stretch><a:fillRect/></a:stretch></pic:blipFill>` +
     `<pic:spPr><a:xfrm><a:off x="0" y="0"/>${tag('a:ext', size)}</a:xfrm>` +
     '<a:prstGeom prst="rect"><a:avLst/></a:prstGeom></pic:spPr>';
   const data = tag(
