@@ -1,5 +1,8 @@
+import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
+import {useEffect} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
 import {SPACE} from '../../theme';
 import Sheet from '../sheets/sheet';
@@ -15,7 +18,7 @@ import {useScrollToNews} from './use_scroll_to_news';
 const SHORT_SCREEN = 480;
 
 export default observer(function AssistantSheet() {
-  const {assistant} = useStore();
+  const {assistant, editor} = useStore();
   const {tab, obstacle, latest} = assistant;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const isChat = tab === 'ask';
@@ -23,6 +26,16 @@ export default observer(function AssistantSheet() {
   const scrollProps = useScrollToNews(
     [tab, obstacle, id, status].join(),
     isChat,
+  );
+
+  // Another app can hand a file over while the panel is open.
+  useEffect(
+    () =>
+      reaction(
+        () => editor.document,
+        () => SheetManager.hide('assistant'),
+      ),
+    [editor],
   );
 
   const top = (
