@@ -35,7 +35,7 @@ const notesXml = (kind, context) =>
 /** The parts beside the main one, each by what gives its content. */
 const PARTS = {
   styles: ({styles}) => styles.xml(),
-  numbering: ({doc}) => numberingXml(doc),
+  numbering: ({doc, styles}) => numberingXml(doc, styles),
   footnotes: context => notesXml('footnote', context),
   endnotes: context => notesXml('endnote', context),
 };

@@ -2,6 +2,7 @@ import {tag, valueTag} from '../../xml/write_xml';
 import {paragraphProperties} from './paragraph_properties';
 import {around, propertiesXml, sortedXml} from './properties';
 import {runProperties} from './run_properties';
+import {reference} from './styles';
 
 /** Number formats, in the order of [MS-OSHARED] 2.2.1.3. */
 const FORMATS = {
@@ -30,13 +31,14 @@ const labelOf = text =>
     return code < LEVELS ? `%${code + 1}` : character;
   }).join('');
 
-const levelXml = (level, index, fonts) =>
+const levelXml = (level, index, styles) =>
   tag(
     'w:lvl',
     {'w:ilvl': index},
     propertiesXml({
       start: {val: level.start},
       numFmt: {val: FORMATS[level.format] ?? 'decimal'},
+      pStyle: reference(styles.styleAt(level.style, 'paragraph')),
       isLgl: level.isLegal && {},
       suff: {val: ['tab', 'space'][level.follower] ?? 'nothing'},
       lvlText: {val: labelOf(level.text)},
@@ -46,25 +48,28 @@ const levelXml = (level, index, fonts) =>
         'w:pPr',
         sortedXml('w:pPr', paragraphProperties(level.paragraph)),
       ) +
-      around('w:rPr', sortedXml('w:rPr', runProperties(level.run, fonts))),
+      around(
+        'w:rPr',
+        sortedXml('w:rPr', runProperties(level.run, styles.fonts)),
+      ),
   );
 
-const overrideXml = ({index, start, level}, fonts) =>
+const overrideXml = ({index, start, level}, styles) =>
   tag(
     'w:lvlOverride',
     {'w:ilvl': index},
     (start === null ? '' : valueTag('w:startOverride', level?.start ?? start)) +
-      (level ? levelXml(level, index, fonts) : ''),
+      (level ? levelXml(level, index, styles) : ''),
   );
 
 /** The content of the numbering part. */
-export function numberingXml({lists, listUses, fonts}) {
+export function numberingXml({lists, listUses}, styles) {
   const indexes = new Map(lists.map(({id}, index) => [id, index]));
   const definitions = lists.map(({levels}, id) =>
     tag(
       'w:abstractNum',
       {'w:abstractNumId': id},
-      levels.map((level, index) => levelXml(level, index, fonts)).join(''),
+      levels.map((level, index) => levelXml(level, index, styles)).join(''),
     ),
   );
   const uses = listUses.map(({listId, overrides}, index) =>
@@ -73,7 +78,7 @@ export function numberingXml({lists, listUses, fonts}) {
           'w:num',
           {'w:numId': index + 1},
           valueTag('w:abstractNumId', indexes.get(listId)) +
-            overrides.map(override => overrideXml(override, fonts)).join(''),
+            overrides.map(override => overrideXml(override, styles)).join(''),
         )
       : '',
   );

@@ -18,7 +18,7 @@ function identityOf({builtIn, name}, index) {
     : {id: `Style${index}`, name: name.split(',')[0] || `Style ${index}`};
 }
 
-const reference = style => style && {val: style.id};
+export const reference = style => style && {val: style.id};
 
 /** A file's styles, and the props of the paragraphs and runs that use them. */
 export class StyleConverter {

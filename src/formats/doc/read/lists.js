@@ -1,4 +1,4 @@
-import {bits, Cursor, i32, u8} from './bytes';
+import {bits, Cursor, i32, u16, u8} from './bytes';
 import {readSprms} from './sprms';
 
 function readLevel(cursor) {
@@ -22,9 +22,10 @@ export function readLists(bytes) {
     .repeat(cursor.u16(), () => cursor.take(28))
     .map(header => ({
       id: i32(header),
-      levels: cursor.repeat(bits(header[26], 0) ? 1 : 9, () =>
-        readLevel(cursor),
-      ),
+      levels: cursor.repeat(bits(header[26], 0) ? 1 : 9, index => ({
+        ...readLevel(cursor),
+        style: u16(header, 8 + 2 * index),
+      })),
     }));
 }
 
