@@ -1,0 +1,137 @@
+.word :is(.paragraph, .run) {
+  color: var(--ink, var(--auto));
+  font-size: calc(var(--size) * var(--script, 1) * var(--pt));
+  line-height: calc(
+    max(
+        max(var(--size) * var(--leading), var(--pitch, 0)) * var(--lines),
+        var(--least-line)
+      ) *
+      var(--pt)
+  );
+}
+
+.word :is(td, .anchor, [data-off-grid]) {
+  --pitch: 0;
+}
+
+.word .paragraph {
+  margin-block: calc(var(--before) * var(--pt)) calc(var(--after) * var(--pt));
+  margin-inline: calc((var(--start) - var(--hanging)) * var(--pt))
+    calc(var(--end) * var(--pt));
+  padding-inline-start: calc(var(--hanging) * var(--pt));
+  text-align-last: auto;
+  text-indent: calc((var(--first) - var(--hanging)) * var(--pt));
+  unicode-bidi: var(--bidi, isolate);
+  white-space: pre-wrap;
+}
+
+/* The paragraph's mark, which gives an empty last line its height. */
+.word .paragraph:not([data-cut])::after {
+  content: '\a';
+}
+
+.word .paragraph[data-continues] {
+  text-indent: 0;
+}
+
+.word .paragraph[data-cut][style*='justify'] {
+  text-align-last: justify;
+}
+
+/* Tabs are set as if the line were neither centred nor stretched. */
+.word .paragraph.measuring {
+  text-align: start !important;
+  text-align-last: auto !important;
+}
+
+.word a {
+  color: inherit;
+  text-decoration: none;
+}
+
+[data-kind='equation'] {
+  font-family: Caladea, serif;
+  font-style: italic;
+}
+
+.label {
+  display: inline-flex;
+  color: var(--label-ink, inherit);
+  font-size: calc(var(--label-size, var(--size)) * var(--pt));
+  font-style: var(--label-style, inherit);
+  font-weight: var(--label-weight, inherit);
+  line-height: 0;
+  text-indent: 0;
+  white-space: pre;
+}
+
+.label:is([data-align='right'], [data-align='end']) {
+  justify-content: flex-end;
+  width: 0;
+}
+
+.tab {
+  display: inline-block;
+  width: 0;
+  text-align: start;
+  text-decoration: inherit;
+  text-indent: 0;
+  white-space: pre;
+}
+
+.word table {
+  width: calc(
+    min(var(--width) * var(--stretch), var(--widest) - var(--indent)) *
+      var(--pt)
+  );
+  margin-inline-start: calc(var(--indent) * var(--pt));
+  table-layout: fixed;
+}
+
+/* Unlike `auto`, these let a wide table reach into both margins. */
+.word table[data-align='center'] {
+  --indent: 0 !important;
+
+  margin-inline-start: calc(
+    50% - min(var(--width) * var(--stretch), var(--widest)) * var(--pt) / 2
+  );
+}
+
+.word table[data-align='end'] {
+  margin-inline-start: auto;
+}
+
+.word tr:not([data-continues]) {
+  height: min(var(--height) * var(--pt), var(--tallest));
+}
+
+.word td {
+  padding-block: calc(var(--top) * var(--pt)) calc(var(--bottom) * var(--pt));
+  padding-inline: calc(var(--left) * var(--pt)) calc(var(--right) * var(--pt));
+}
+
+td[data-align='center'] {
+  vertical-align: middle;
+}
+
+td[data-align='bottom'] {
+  vertical-align: bottom;
+}
+
+.exact {
+  max-height: calc((var(--height) - var(--top) - var(--bottom)) * var(--pt));
+  overflow: hidden;
+}
+
+.turned {
+  max-height: calc(max(var(--height), 72) * var(--pt));
+  margin: auto;
+}
+
+[data-turn] {
+  writing-mode: vertical-rl;
+}
+
+[data-turn='btLr'] {
+  transform: rotate(180deg);
+}

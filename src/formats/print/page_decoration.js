@@ -1,0 +1,29 @@
+import {border, sideOf, SIDES} from '../layout/borders';
+import {colorOf, fill} from '../layout/colors';
+import {css, pt} from '../layout/css';
+import {html} from '../layout/html';
+import {child} from '../xml/query';
+
+/** The HTML of the lines around a section's pages, if it has any. */
+export function pageBorders(section, {margins}, theme) {
+  const borders = child(section, 'w:pgBorders');
+  if (!borders) {
+    return '';
+  }
+  const isFromEdge = borders.attrs['w:offsetFrom'] === 'page';
+  const sides = Object.keys(SIDES).map(side => {
+    const line = sideOf(borders, side);
+    const space = Number(line?.attrs['w:space']) || 0;
+    return css({
+      [side]: pt(isFromEdge ? space : margins[side] - space),
+      [`border-${side}`]: border(line, theme),
+    });
+  });
+  return html('div', {class: 'page-borders', style: sides.join('')});
+}
+
+/** The declarations for the colour of a file's pages. */
+export function pageColor({root, styles}) {
+  const color = colorOf(child(root, 'w:background'), 'line', styles.theme);
+  return color ? fill(color) : {};
+}

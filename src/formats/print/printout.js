@@ -1,0 +1,20 @@
+import {visibleText} from '../document/visible_text';
+import {markdownPrintout} from './markdown_printout';
+import {wordPrintout} from './word_printout';
+
+/**
+ * All that a document prints, as HTML that is yet to be cut into pages.
+ *
+ * sections      Each has a `setup`, and `blocks`, an iterator of one element's HTML at a time.
+ *               It may have `borders`, and a `header` and `footer` as `{first, even, odd}`.
+ * footnote(id)  The HTML of a footnote.
+ * progress()    The share of the blocks that have been taken.
+ * pageStyle     Declarations for every page.
+ *
+ * A long block comes in pieces, so that no page has to lay out much more than it holds.
+ * A piece marked `data-continues` belongs at the end of the element before it.
+ */
+export const printoutOf = async (file, doc, pageSize) =>
+  file.format === 'md'
+    ? markdownPrintout(visibleText(doc), pageSize)
+    : wordPrintout(file, doc, pageSize);
