@@ -20,7 +20,7 @@ export default store('Converting')
     get caveat() {
       return self.left_out.length > 0
         ? `The copy leaves out ${listOf(self.left_out)}. The original stays as it is.`
-        : 'The original stays as it is.';
+        : 'The copy is a new file. The original stays as it is.';
     },
   }))
   .actions(self => ({
