@@ -38,8 +38,13 @@ export class PdfJob {
     element
       .querySelectorAll('.absent')
       .forEach(box => this.absent.add(box.textContent));
-    const size = {width: setup.width, height: setup.height};
-    this.pages.push({...page, element, size, fonts: fontsOn(element)});
+
+    this.pages.push({
+      ...page,
+      element,
+      size: setup.paper,
+      fonts: fontsOn(element),
+    });
   }
 
   /** Lays out some more. The `pageCount` and what is `absent` come with the last slice. */

@@ -26,17 +26,19 @@ export class Sheet {
     this.element.style.cssText = css({
       ...printout.pageStyle,
       '--pt': `${PIXELS_PER_POINT}px`,
+      '--scale': String(setup.scale),
       '--stretch': String(setup.stretch),
       '--widest': setup.width - margins.left,
       width: pt(setup.width),
       height: pt(setup.height),
     });
-    this.element.append(...parseBlocks(section.borders ?? ''));
+    const variant = ({first, even, odd} = {}) =>
+      (isFirst ? first : null) ?? (number % 2 === 0 ? even : null) ?? odd ?? '';
+    this.element.append(...parseBlocks(variant(section.borders)));
     stage.show(this.element);
 
     const height = pixels(setup.height);
-    const variant = ({first, even, odd} = {}) =>
-      (isFirst ? first : null) ?? (number % 2 === 0 ? even : null) ?? odd;
+
     const above = this.addRunningText(
       variant(section.header),
       'top',

@@ -4,11 +4,11 @@ import {css, pt} from '../layout/css';
 import {html} from '../layout/html';
 import {child} from '../xml/query';
 
-/** The HTML of the lines around a section's pages, if it has any. */
+/** The HTML of the lines around a section's `first` page and its others, if it has any. */
 export function pageBorders(section, {margins}, theme) {
   const borders = child(section, 'w:pgBorders');
   if (!borders) {
-    return '';
+    return {};
   }
   const isFromEdge = borders.attrs['w:offsetFrom'] === 'page';
   const sides = Object.keys(SIDES).map(side => {
@@ -19,7 +19,10 @@ export function pageBorders(section, {margins}, theme) {
       [`border-${side}`]: border(line, theme),
     });
   });
-  return html('div', {class: 'page-borders', style: sides.join('')});
+  const lines = html('div', {class: 'page-borders', style: sides.join('')});
+  const unless = display =>
+    borders.attrs['w:display'] === display ? '' : lines;
+  return {first: unless('notFirstPage'), odd: unless('firstPage')};
 }
 
 /** The declarations for the colour of a file's pages. */

@@ -23,7 +23,7 @@ const sheetRules = ({width, height}) => `
 body{margin:0}
 .sheet{width:${width}pt;height:${height - 1}pt;contain:strict;overflow:hidden}
 .sheet+.sheet{break-before:page}
-.page{transform:scale(${CSS_PIXELS_PER_POINT / PIXELS_PER_POINT});transform-origin:0 0}`;
+.page{transform:scale(calc(var(--scale)*${CSS_PIXELS_PER_POINT / PIXELS_PER_POINT}));transform-origin:0 0}`;
 
 /** A document of finished pages of one `size`, which runs nothing and fetches nothing. */
 export const printHtml = ({title, size, styleSheet, pages}) =>

@@ -16,9 +16,11 @@ import {tablePieces} from './table_pieces';
 
 const BOOKMARK = /^<\w+:bookmarkStart\b[^>]*:name="([^"]*)"/;
 const OWN_NOTE_MARK = /^<\w+:(foot|end)noteRef\b/;
+// The phone's own fonts draw these scripts, and their marks need more room between lines.
+const TALL_SCRIPT = /[\u0600-\u0eff][\u0600-\u0eff\u200c\u200d ]*/g;
 const UNPRINTED = ['deletion', 'comment', 'section'];
 
-/** Writes the nodes of one `part`, given as `{source, relationships}`, for paper. */
+/** Writes the nodes of one `part`, given as `{source, relationships, settings}`, for paper. */
 export class PrintRenderer extends HtmlRenderer {
   sizeWritten = 0;
   ownNoteMark = '';
@@ -121,7 +123,10 @@ export class PrintRenderer extends HtmlRenderer {
   }
 
   text(node) {
-    const text = escapeText(node.text.replace(/[\r\n\f]/g, ' '));
+    const text = escapeText(node.text.replace(/[\r\n\f]/g, ' ')).replace(
+      TALL_SCRIPT,
+      html('span', {class: 'run tall'}, '$&'),
+    );
     const href = printableAddress(marks.link.isInSet(node.marks)?.attrs.href);
     return href ? html('a', {href}, text) : text;
   }

@@ -6,7 +6,7 @@ import {wordPrintout} from './word_printout';
  * All that a document prints, as HTML that is yet to be cut into pages.
  *
  * sections      Each has a `setup`, and `blocks`, an iterator of one element's HTML at a time.
- *               It may have `borders`, and a `header` and `footer` as `{first, even, odd}`.
+ *               It may have `borders`, a `header` and a `footer`, each as `{first, even, odd}`.
  * footnote(id)  The HTML of a footnote.
  * progress()    The share of the blocks that have been taken.
  * pageStyle     Declarations for every page.

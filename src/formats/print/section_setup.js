@@ -9,6 +9,8 @@ const USUAL_GAP = '0.5in';
 const MOST_FOR_MARGINS = 0.8;
 const MOST_COLUMNS = 12;
 const MOST_STRETCH = 1.5;
+const MOST_SCALING = 3;
+const LIKE_WIDTH = 0.1;
 
 const attrsOf = (section, name) => child(section, name)?.attrs ?? {};
 
@@ -47,11 +49,23 @@ function columnsOf(section, textWidth) {
   });
 }
 
+/** The `paper` turned the file's way, and the `scale` that fits a page such as A3 or A5 to it. */
+function paperFor(ownWidth, ownHeight, pageSize) {
+  const sides = PAPERS[pageSize];
+  const [width, height] = ownWidth > ownHeight ? [...sides].reverse() : sides;
+  const ratio = ownWidth > 0 ? width / ownWidth : 1;
+  const isAlike = Math.abs(ratio - 1) < LIKE_WIDTH;
+  return {
+    paper: {width, height},
+    scale: isAlike ? 1 : clamp(ratio, 1 / MOST_SCALING, MOST_SCALING),
+  };
+}
+
 function geometryOf(section, pageSize) {
   const size = attrsOf(section, 'w:pgSz');
   const [ownWidth, ownHeight] = [pointsOf(size['w:w']), pointsOf(size['w:h'])];
-  const paper = PAPERS[pageSize];
-  const [width, height] = ownWidth > ownHeight ? [...paper].reverse() : paper;
+  const {paper, scale} = paperFor(ownWidth, ownHeight, pageSize);
+  const [width, height] = [paper.width / scale, paper.height / scale];
   const margins = attrsOf(section, 'w:pgMar');
   const margin = (side, usual = USUAL_MARGIN) =>
     Math.abs(pointsOf(margins[`w:${side}`] ?? usual));
@@ -61,6 +75,8 @@ function geometryOf(section, pageSize) {
   const textWidth = width - left - right;
   const ownTextWidth = ownWidth - sum(sides);
   return {
+    paper,
+    scale,
     width,
     height,
     margins: {top, right, bottom, left},

@@ -3,16 +3,15 @@ import sumBy from 'lodash-es/sumBy';
 import takeWhile from 'lodash-es/takeWhile';
 import {readProps} from '../docx/props';
 import {pointsOf} from '../docx/units';
+import {sideOf} from '../layout/borders';
 import {css} from '../layout/css';
 import {html, voidHtml} from '../layout/html';
-import {rowAttributes, TableLayout} from '../layout/table_layout';
-import {isOn, valueOf} from '../xml/query';
-import {flag} from './data_attributes';
-import {deal} from './deal';
+import {TableLayout} from '../layout/table_layout';
+import {child, childrenNamed, isOn} from '../xml/query';
 import {breakHtml} from './paragraph_pieces';
 
 const PIECE_SIZE = 1000;
-const LONGEST_CELL = 20000;
+const WORD_2013 = 15;
 const LONGEST_HEADING = 1500;
 const MOST_HEADING_ROWS = 6;
 
@@ -33,78 +32,33 @@ function headingOf(rows) {
   return canRepeat ? heading : [];
 }
 
-function tableAttributes({attributes, properties, widths}) {
-  const indent = pointsOf(properties['w:tblInd']?.attrs['w:w']);
+/** Before Word 2013, a table's indent was that of its text and not of its edge. */
+const indentsText = settings =>
+  !childrenNamed(child(settings, 'w:compat'), 'w:compatSetting').some(
+    ({attrs}) =>
+      attrs['w:name'] === 'compatibilityMode' && attrs['w:val'] >= WORD_2013,
+  );
+
+function tableAttributes({attributes, properties, widths}, isOutdented) {
+  const lengthOf = element => pointsOf(element?.attrs['w:w']);
+  const outdent = isOutdented
+    ? lengthOf(sideOf(properties['w:tblCellMar'], 'left'))
+    : 0;
   const floatsTo = properties['w:tblpPr']?.attrs['w:tblpXSpec'];
+  const {'w:type': unit, 'w:w': wanted = ''} =
+    properties['w:tblW']?.attrs ?? {};
+  const share =
+    unit === 'pct' && parseFloat(wanted) / (wanted.endsWith('%') ? 1 : 50);
   return {
     ...attributes,
     ...(floatsTo === 'center' && {'data-align': 'center'}),
     ...(floatsTo === 'right' && {'data-align': 'end'}),
-    style: css({'--width': sum(widths), '--indent': indent}),
+    style: css({
+      '--width': sum(widths),
+      '--share': share > 0 && `${share}%`,
+      '--indent': lengthOf(properties['w:tblInd']) - outdent,
+    }),
   };
-}
-
-function cellHtml(
-  {cell, from, to, rows, attributes},
-  content,
-  {isExact, continues},
-) {
-  const direction = valueOf(readProps(cell.attrs.props)['w:textDirection']);
-  const turn = /^(btLr|tbRl)/.exec(direction)?.[0];
-  return html(
-    'td',
-    {
-      ...attributes,
-      ...continues,
-      colspan: to - from,
-      rowspan: rows,
-      'data-column': from,
-    },
-    turn || (isExact && rows === 1)
-      ? html(
-          'div',
-          {
-            class: turn ? 'turned' : 'exact',
-            'data-turn': turn,
-            'data-whole': '',
-          },
-          content,
-        )
-      : content,
-  );
-}
-
-/** Yields a row's HTML: in one piece, unless a cell runs on for pages. */
-function* rowPieces(renderer, {row, settings, cells}, labels) {
-  const slots = cells();
-  const shown = slots.filter(({rows}) => rows > 0);
-  const contents = shown.map(({cell}) =>
-    deal(cell.children, block => block.nodeSize, LONGEST_CELL),
-  );
-  const count = Math.max(1, ...contents.map(pieces => pieces.length));
-  const isExact = settings['w:trHeight']?.attrs['w:hRule'] === 'exact';
-  const attributes = {
-    ...rowAttributes(row),
-    'data-whole': flag(isOn(settings['w:cantSplit'])),
-  };
-  for (let piece = 0; piece < count; piece++) {
-    const continues = {'data-continues': flag(piece > 0)};
-    const skipped =
-      slots[0].from > 0
-        ? html('td', {...continues, colspan: slots[0].from, 'data-column': 0})
-        : '';
-    const written = shown.map((slot, index) =>
-      cellHtml(
-        slot,
-        renderer.blocks(contents[index][piece] ?? [], {
-          layout: slot.paragraphs,
-          labels,
-        }),
-        {isExact, continues},
-      ),
-    );
-    yield html('tr', {...attributes, ...continues}, skipped + written.join(''));
-  }
 }
 
 function startsPage({row}, styles) {
@@ -116,7 +70,7 @@ function startsPage({row}, styles) {
 }
 
 /** Yields a table's HTML as tables of a few rows, each with the heading rows. */
-export function* tablePieces(renderer, table, {labels}) {
+export function* tablePieces(renderer, table, {labels, layout: around}) {
   const layout = new TableLayout(renderer.styles, table);
   const rows = table.children
     .map((row, index) => ({
@@ -138,7 +92,10 @@ export function* tablePieces(renderer, table, {labels}) {
       {},
       heading.flatMap(row => [...rowPieces(renderer, row, labels)]).join(''),
     );
-  const attributes = tableAttributes(layout);
+  const attributes = tableAttributes(
+    layout,
+    around === renderer.bodyLayout && indentsText(renderer.part.settings),
+  );
   let waiting = '';
   let size = 0;
 

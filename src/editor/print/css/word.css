@@ -44,6 +44,10 @@
   text-align-last: auto !important;
 }
 
+.tall {
+  --leading: 1.4;
+}
+
 .word a {
   color: inherit;
   text-decoration: none;
@@ -80,21 +84,27 @@
 }
 
 .word table {
-  width: calc(
+  --grid: calc(
     min(var(--width) * var(--stretch), var(--widest) - var(--indent)) *
       var(--pt)
   );
+  --fitted: var(--grid);
+
+  width: var(--fitted);
   margin-inline-start: calc(var(--indent) * var(--pt));
   table-layout: fixed;
 }
 
-/* Unlike `auto`, these let a wide table reach into both margins. */
+/* Word's grid is the share with the cells' margins. Other producers' may be anything. */
+.word table[style*='--share'] {
+  --fitted: clamp(var(--share), var(--grid), var(--share) + 12 * var(--pt));
+}
+
+/* Unlike `auto`, this lets a wide table reach into both margins. */
 .word table[data-align='center'] {
   --indent: 0 !important;
 
-  margin-inline-start: calc(
-    50% - min(var(--width) * var(--stretch), var(--widest)) * var(--pt) / 2
-  );
+  margin-inline-start: calc(50% - var(--fitted) / 2);
 }
 
 .word table[data-align='end'] {
@@ -105,9 +115,13 @@
   height: min(var(--height) * var(--pt), var(--tallest));
 }
 
+/* On narrower paper a cell gives up margin first, so that words which fitted still do. */
 .word td {
+  --side-pt: calc(clamp(0.7, 6 * var(--stretch) - 5, 1) * var(--pt));
+
   padding-block: calc(var(--top) * var(--pt)) calc(var(--bottom) * var(--pt));
-  padding-inline: calc(var(--left) * var(--pt)) calc(var(--right) * var(--pt));
+  padding-inline: calc(var(--left) * var(--side-pt))
+    calc(var(--right) * var(--side-pt));
 }
 
 td[data-align='center'] {

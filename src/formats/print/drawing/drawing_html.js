@@ -53,12 +53,11 @@ export function placedPicture(renderer, node, picture) {
 function textHtml(renderer, chip, shape) {
   const [offset] = chip.attrs.sourceXmlRef;
   const {text, insets, textAlign, turn, isOneLine} = shape;
-  const blocks = shownContent(chip).content.filter(
-    ({attrs: {sourceXmlRef}}) => {
-      const start = sourceXmlRef?.[0] - offset;
-      return text.start <= start && start < text.end;
-    },
-  );
+  const shown = shownContent(chip);
+  const blocks = shown.content.filter(({attrs: {sourceXmlRef}}) => {
+    const start = sourceXmlRef?.[0] - offset;
+    return text.start <= start && start < text.end;
+  });
   const [left, top, right, bottom] = insets;
   const style = css({
     padding: [top, right, bottom, left].map(pt).join(' '),
@@ -73,7 +72,13 @@ function textHtml(renderer, chip, shape) {
       'data-one-line': flag(isOneLine),
       style,
     },
-    html('div', {class: 'story'}, renderer.story(blocks)),
+    html(
+      'div',
+      {class: 'story'},
+      shown.firstChild?.isText
+        ? renderer.fragment(shown)
+        : renderer.story(blocks),
+    ),
   );
 }
 
