@@ -1,4 +1,11 @@
-const ES_MODULES = ['birpc', 'iconv-lite', 'lodash-es', 'nanoid', 'stemmer'];
+const ES_MODULES = [
+  'birpc',
+  'iconv-lite',
+  'lodash-es',
+  'nanoid',
+  'p-timeout',
+  'stemmer',
+];
 
 const project = (displayName, settings) => ({
   displayName,

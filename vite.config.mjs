@@ -2,6 +2,7 @@ import {createRequire} from 'node:module';
 import {defineConfig} from 'vite';
 import {editorPage} from './dev/vite/editor_page.mjs';
 import {forwarding} from './dev/vite/forwarding.mjs';
+import {printing} from './dev/vite/printing.mjs';
 import {compileApp, compileLibraries} from './dev/vite/worklets.mjs';
 
 const require = createRequire(import.meta.url);
@@ -23,6 +24,7 @@ export default defineConfig(({mode}) => {
       editorPage({minify: isOptimised}),
       {name: 'licences', configResolved: buildLicences},
       forwarding(readEndpoints()),
+      printing(),
       compileApp(),
       compileLibraries(),
     ],

@@ -8,6 +8,7 @@ import {files} from './files';
 import {Menu} from './menu';
 import {watchConnection} from './network';
 import {PageView} from './page_view';
+import {printToPdf} from './pdf';
 import {leftoverPhotos, pickPhoto} from './photos';
 import {recognizeLines} from './recognition';
 import {toast} from './toast';
@@ -22,6 +23,7 @@ export const device = {
   onBackPress,
   openUrl: url => Linking.openURL(url),
   pickPhoto,
+  printToPdf,
   recognizeLines,
   storage: AsyncStorage,
   toast,

@@ -10,6 +10,7 @@ import Dialogs from './Dialogs';
 import Editor from './Editor';
 import Explanations from './Explanations';
 import Find from './Find';
+import Exporting from './Exporting';
 import FormPhoto from './FormPhoto';
 import Gate from './Gate';
 import Invoices from './Invoices';
@@ -46,6 +47,8 @@ const STORES = {
   editor: Editor,
   explanations: Explanations,
   find: Find,
+  exporting: Exporting,
+  gate: Gate,
   formPhoto: FormPhoto,
   gate: Gate,
   invoices: Invoices,

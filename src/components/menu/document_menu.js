@@ -7,13 +7,14 @@ import Icon from '../icon';
 
 const showing = sheet => () => SheetManager.show(sheet);
 
-function sectionsFor({editor, find, saving, scan, sharing}) {
+function sectionsFor({editor, exporting, find, saving, scan, sharing}) {
   const {format} = editor.document;
   const isEditable = format !== 'doc';
   return [
     [
       isEditable && {title: 'Save', onPress: saving.save},
       isEditable && {title: 'Save as', onPress: saving.saveAs},
+      {title: 'Export PDF', onPress: exporting.exportPdf},
       {title: 'Share', onPress: sharing.shareDocument},
     ],
     [

@@ -8,6 +8,7 @@ import {markdownCalls} from './markdown';
 import {onDeviceCalls} from './on_device';
 import {readingCalls} from './reading';
 import {reviewingCalls} from './reviewing';
+import {printingCalls} from './printing';
 import {scanningCalls} from './scanning';
 import {signingCalls} from './signing';
 import {templateCalls} from './templates';
@@ -25,6 +26,7 @@ export const createCalls = session => ({
   ...onDeviceCalls(session),
   ...readingCalls(session),
   ...reviewingCalls(session),
+  ...printingCalls(session),
   ...scanningCalls(session),
   ...signingCalls(session),
   ...templateCalls(session),

@@ -37,5 +37,6 @@ export function border(element, theme) {
     style === 'double' ? 2.25 : 0.5,
     4,
   );
-  return `${points}pt ${style} ${lineColor(colorOf(element, 'line', theme) ?? '#000000')}`;
+  // Lines keep their weight as the screen zooms. Print scales them with the page.
+  return `calc(${points}*var(--line-pt,1pt)) ${style} ${lineColor(colorOf(element, 'line', theme) ?? '#000000')}`;
 }

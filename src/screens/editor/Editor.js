@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {SheetManager} from 'react-native-actions-sheet';
 import ConvertBanner from '../../components/editor/convert_banner';
 import DocumentSurface from '../../components/editor/document_surface';
+import ExportProgress from '../../components/editor/export_progress';
 import PinchZoom from '../../components/editor/pinch_zoom';
 import {usePageEvent} from '../../components/editor/use_page_event';
 import FindBar from '../../components/find/find_bar';
@@ -35,6 +36,7 @@ export default observer(function Editor({navigation}) {
           <DocumentSurface />
         </MarkdownPreview>
       </PinchZoom>
+      <ExportProgress />
     </Screen>
   );
 });
