@@ -42,12 +42,13 @@ export const columns = (...widths) => ({
       rows,
     ),
 
-  row(cells, {isHeader} = {}) {
+  /** Word cuts off a row that outgrows a page, unless it `canSplit`. */
+  row(cells, {isHeader, canSplit} = {}) {
     const left = [...widths];
     return w(
       'tr',
       {},
-      w('trPr', {}, w('cantSplit'), isHeader && w('tblHeader')),
+      w('trPr', {}, !canSplit && w('cantSplit'), isHeader && w('tblHeader')),
       cells.map(each => cellXml(each, left)),
     );
   },

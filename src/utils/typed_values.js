@@ -53,4 +53,4 @@ export const readLines = text =>
 
 /** An item from each line. The document has bullets of its own, so typed ones go. */
 export const readList = text =>
-  readLines(text).map(line => line.replace(/^(•\s*|([-*–]|\d\d?[.)])\s+)/, ''));
+  readLines(text.replace(/^ *(•|([-*–]|\d\d?[.)])(?= |$))/gm, ''));

@@ -59,7 +59,7 @@ test.each([
 });
 
 test('a list loses typed bullets and empty lines, but not a leading figure', () => {
-  expect(readList('• One\r\n\n- Two\n3. Three\n4.5 stars\n-5 degrees')).toEqual(
-    ['One', 'Two', 'Three', '4.5 stars', '-5 degrees'],
-  );
+  expect(
+    readList('• One\r\n•\n- Two\n3. Three\n4.5 stars\n-5 degrees'),
+  ).toEqual(['One', 'Two', 'Three', '4.5 stars', '-5 degrees']);
 });

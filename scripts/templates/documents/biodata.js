@@ -16,7 +16,10 @@ function headingWithPhoto() {
   const {table, row} = columns(70, 30);
   return table(
     'Layout',
-    row([cell(HEADING, {align: 'center'}), cell(styled('Photo', '{{photo}}'))]),
+    row(
+      [cell(HEADING, {align: 'center'}), cell(styled('Photo', '{{photo}}'))],
+      {canSplit: true},
+    ),
   );
 }
 

@@ -49,7 +49,7 @@ const CLAUSES = [
     ', on or before the {{dueDay}} day of each month. The Landlord shall give a receipt on request.',
   ),
   given(
-    'deposit',
+    'hasDeposit',
     clause(
       'Security deposit',
       'The Tenant shall pay a deposit of ',

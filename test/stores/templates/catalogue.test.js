@@ -71,6 +71,12 @@ test('a section with nothing in it has no heading', async () => {
   );
 });
 
+test('a deposit of nothing has no clause', async () => {
+  expect(await textOf('rent_agreement', 'usual', {deposit: '0'})).not.toContain(
+    'deposit',
+  );
+});
+
 test.each([
   [
     'leave_application',

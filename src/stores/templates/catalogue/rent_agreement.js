@@ -85,5 +85,8 @@ export default {
     ]),
   ],
   fileName: values => ['Rent agreement', values.tenant],
-  derive: values => ({end: formatDate(lastDayOf(values))}),
+  derive: values => ({
+    end: formatDate(lastDayOf(values)),
+    hasDeposit: values.deposit?.gt(0),
+  }),
 };
