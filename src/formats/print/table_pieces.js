@@ -9,6 +9,7 @@ import {html, voidHtml} from '../layout/html';
 import {TableLayout} from '../layout/table_layout';
 import {child, childrenNamed, isOn} from '../xml/query';
 import {breakHtml} from './paragraph_pieces';
+import {rowPieces} from './row_pieces';
 
 const PIECE_SIZE = 1000;
 const WORD_2013 = 15;
