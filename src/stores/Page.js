@@ -1,7 +1,7 @@
 import mitt from 'mitt';
 import {when} from 'mobx';
 import {createRpc} from '../utils/rpc';
-import {relayChunks} from './chunks';
+import {eachChunk} from './chunks';
 import {store} from './store';
 
 /** The app's end of the bridge to the editor page. */
@@ -66,12 +66,10 @@ export default store('Page')
       const {files} = self.env.device;
       const transfer = await self.call('beginTransfer', await files.size(path));
       try {
-        await relayChunks(
-          transfer.size,
-          (...range) => files.readChunk(path, ...range),
-          (chunk, position) =>
-            self.call('writeChunk', transfer, position, chunk),
-        );
+        await eachChunk(transfer.size, async (position, length) => {
+          const chunk = await files.readChunk(path, position, length);
+          await self.call('writeChunk', transfer, position, chunk);
+        });
         return transfer;
       } catch (error) {
         self.tell('endTransfer', transfer);
@@ -84,7 +82,7 @@ export default store('Page')
       const {files} = self.env.device;
       try {
         await files.writeText(path, '');
-        await relayChunks(
+        await eachChunk(
           transfer.size,
           (...range) => self.call('readChunk', transfer, ...range),
           chunk => files.appendChunk(path, chunk),

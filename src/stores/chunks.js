@@ -1,5 +1,5 @@
 const CHUNK_BYTES = 3 * 256 * 1024;
-const READS_AHEAD = 3;
+const CHUNKS_AT_ONCE = 6;
 
 /** The `[position, length]` of each chunk of a file. */
 const rangesOf = size =>
@@ -8,19 +8,19 @@ const rangesOf = size =>
     return [position, Math.min(CHUNK_BYTES, size - position)];
   });
 
-/** Hands each chunk from `read` to `write`, in order, while the next few are being read. */
-export async function relayChunks(size, read, write) {
-  const unread = rangesOf(size);
-  const reading = [];
-  while (unread.length + reading.length > 0) {
-    for (const range of unread.splice(0, READS_AHEAD - reading.length)) {
-      const chunk = read(...range);
+/** Runs `start(position, length)` on a few chunks at once, and `finish` on its results in order. */
+export async function eachChunk(size, start, finish) {
+  const waiting = rangesOf(size);
+  const running = [];
+  while (waiting.length + running.length > 0) {
+    for (const range of waiting.splice(0, CHUNKS_AT_ONCE - running.length)) {
+      const result = start(...range);
       // It is awaited in its turn, unless an earlier one fails.
-      chunk.catch(() => {});
-      reading.push([chunk, range[0]]);
+      result.catch(() => {});
+      running.push(result);
     }
-    const [chunk, position] = reading.shift();
-    await write(await chunk, position);
+    const next = await running.shift();
+    await finish?.(next);
   }
 }
 

@@ -79,3 +79,14 @@ test('two files of one name keep their own saves, and either can be removed', as
   await phone.tap('Remove');
   expect(await phone.sees('No documents')).toBe('No documents yet');
 });
+
+test('when the system ends the page, it comes back with the unsaved text', async () => {
+  const phone = await typedInto('Old');
+  await phone.page.waitForTimeout(100);
+  await Promise.all([
+    phone.page.waitForEvent('framedetached'),
+    phone.page.evaluate(() => dispatchEvent(new Event('terminate-page'))),
+  ]);
+  await shows(phone, 'Old new');
+  expect(await bodyOf(await phone.save())).toContain('Old new');
+});

@@ -27,17 +27,17 @@ function claimedSize(entry) {
   return size;
 }
 
-/** Keeps no more than an entry claims to hold. Any more is only counted, to name the fault. */
+/** Keeps no more than an entry claims to hold. Any more is only counted, to see where it is heading. */
 function unpack(entry) {
   const bytes = new Uint8Array(claimedSize(entry));
   const stream = entry.internalStream('uint8array');
   let size = 0;
   return new Promise((resolve, reject) => {
-    stream.on('data', chunk => {
+    stream.on('data', (chunk, {percent}) => {
       size += chunk.length;
       if (size <= bytes.length) {
         bytes.set(chunk, size - chunk.length);
-      } else if (size > MAX_PART_MB * MB) {
+      } else if ((size * 100) / percent > MAX_PART_MB * MB) {
         stream.pause();
         reject(new FileError('part-too-large'));
       }
