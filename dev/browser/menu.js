@@ -1,8 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {createPortal} from 'react-dom';
 import {onBackPress} from './back_button';
 
 const ITEM_HEIGHT = 44;
+const LONG_PRESS_MS = 600;
 
 function Popup({anchor, sections, onClose}) {
   useEffect(() => onBackPress(onClose), [onClose]);
@@ -39,6 +40,11 @@ export function Menu({label, sections, children}) {
     event.preventDefault();
     setAnchor(event.currentTarget);
   };
+  const timer = useRef(null);
+  const hold = ({currentTarget}) => {
+    timer.current = setTimeout(setAnchor, LONG_PRESS_MS, currentTarget);
+  };
+  const letGo = () => clearTimeout(timer.current);
   return (
     <>
       {label ? (
@@ -50,7 +56,14 @@ export function Menu({label, sections, children}) {
           {children}
         </button>
       ) : (
-        <div className="menu-anchor" onContextMenu={open}>
+        <div
+          className="menu-anchor"
+          onContextMenu={open}
+          onPointerDown={event => event.button === 0 && hold(event)}
+          onPointerMove={letGo}
+          onPointerUp={letGo}
+          onPointerCancel={letGo}
+          onTouchEnd={event => anchor && event.preventDefault()}>
           {children}
         </div>
       )}
