@@ -35,6 +35,7 @@ function fillColumn(column, flow, floor) {
   const cut = planCut(element, notes.makeRoom(element, floor), isAtTop);
   const rest = unplaced(cut?.() ?? [...element.children]);
   flow.putBack(rest);
+  flow.dropBlankPage();
   notes.match(element);
   const ending = flow.nextBreak && flow.take().dataset.break;
   flow.hasOverflowed = !ending;

@@ -1,5 +1,12 @@
 import {parseBlocks} from './pieces';
 
+const MOST_BLANKS = 60;
+
+const isBlank = block =>
+  block?.matches('.paragraph:not([style*=border])') &&
+  block.textContent.trim() === '' &&
+  !block.querySelector('img, .drawing, .tab');
+
 /** A section's blocks that have no page yet. Each becomes an element only when its turn comes. */
 export class Flow {
   waiting = [];
@@ -10,15 +17,19 @@ export class Flow {
     this.source = source;
   }
 
-  get next() {
-    while (this.waiting.length === 0) {
+  peek(index) {
+    while (this.waiting.length <= index) {
       const {done, value} = this.source.next();
       if (done) {
         return null;
       }
-      this.waiting = parseBlocks(value);
+      this.waiting.push(...parseBlocks(value));
     }
-    return this.waiting[0];
+    return this.waiting[index];
+  }
+
+  get next() {
+    return this.peek(0);
   }
 
   /** The kind of break that comes next, if one does. */
@@ -28,6 +39,17 @@ export class Flow {
 
   take() {
     return this.next && this.waiting.shift();
+  }
+
+  /** Drops empty paragraphs that would have a page to themselves. */
+  dropBlankPage() {
+    let count = 0;
+    while (count < MOST_BLANKS && isBlank(this.peek(count))) {
+      count++;
+    }
+    if (!this.peek(count) || this.peek(count).dataset.break) {
+      this.waiting.splice(0, count);
+    }
   }
 
   putBack(blocks) {

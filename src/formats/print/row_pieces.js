@@ -7,6 +7,13 @@ import {deal} from './deal';
 
 const LONGEST_CELL = 20000;
 
+/** A PDF viewer shows a hairline between fills that only touch, so each overlaps its neighbours. */
+const withoutSeams = style =>
+  style.replace(
+    /background-color:([^;]+);/,
+    '$&box-shadow:2px 0 $1,-2px 0 $1;',
+  );
+
 function cellHtml(
   {cell, from, to, rows, attributes},
   content,
@@ -19,6 +26,7 @@ function cellHtml(
     {
       ...attributes,
       ...continues,
+      style: withoutSeams(attributes.style),
       colspan: to - from,
       rowspan: rows,
       'data-column': from,
