@@ -94,6 +94,7 @@ const signature = (role, key) => [
 export default design({
   accent,
   text: {font: 'Times New Roman', after: 6, leading: 1.05},
+  margin: 1000,
   styles: {
     Title: {
       size: 20,
