@@ -16,7 +16,10 @@ function formValue(settings) {
 export function followField(element, {fields, fieldChip}) {
   const type = element.attrs['w:fldCharType'];
   if (type === 'begin') {
-    fields.push('instruction');
+    // OpenOffice begins a field twice, and ends it once.
+    if (fields.at(-1) !== 'begun') {
+      fields.push('begun');
+    }
     fieldChip.formValue ??= formValue(child(element, 'w:ffData'));
   } else if (fields.pop() && type === 'separate') {
     fields.push('result');

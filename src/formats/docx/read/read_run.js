@@ -64,9 +64,12 @@ function readRuby(element) {
   return chip(element, {shown: asShown(base.map(readText).filter(Boolean))});
 }
 
-function readInstruction(element, {fieldChip}) {
+function readInstruction(element, {fieldChip, fields}) {
   if (!fieldChip) {
     return marker(element);
+  }
+  if (fields.at(-1) === 'begun') {
+    fields.splice(-1, 1, 'instruction');
   }
   fieldChip.instruction += element.text;
 }

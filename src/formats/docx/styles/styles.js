@@ -23,7 +23,7 @@ const unless = (none, value) => (value === none ? null : (value ?? null));
 export class Styles {
   /** Takes the roots of the parts that a file has. */
   constructor({styles, numbering, theme} = {}) {
-    const own = childrenNamed(styles, 'w:style');
+    const own = childrenNamed(styles, 'w:style').filter(idOf);
     const defaultOf = type =>
       idOf(
         own.find(
