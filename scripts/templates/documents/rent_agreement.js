@@ -105,7 +105,9 @@ export default design({
       rules: {bottom: {color: accent, width: 1, gap: 8}},
     },
     Party: {left: 20},
-    SignatureLine: {keepNext: true},
+    Heading1: {before: 12},
+    Label: {before: 10},
+    SignatureLine: {before: 30, keepNext: true},
     ListNumber: {tight: false},
   },
   body: [
