@@ -3,9 +3,15 @@ export function printingCalls(session) {
   let job = null;
   let joined = null;
 
+  function endPdf() {
+    job?.end();
+    job = joined = null;
+  }
+
   return {
     /** Starts an export of the document as it is now. Takes `{pageSize, title}`. */
     async beginPdf(options) {
+      endPdf();
       const {file, view} = session;
       const {doc} = view.state;
       const {PdfJob} = await import('../print/pdf_job');
@@ -33,9 +39,6 @@ export function printingCalls(session) {
 
     takeJoinedPdf: async () => transfers.hold(await joined.bytes()),
 
-    endPdf() {
-      job?.end();
-      job = joined = null;
-    },
+    endPdf,
   };
 }

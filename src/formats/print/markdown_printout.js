@@ -28,6 +28,7 @@ const RULES = {
   hardbreak: () => '<br>',
   code_block: code,
   fence: code,
+  tr_open: () => '<tr data-whole>',
   th_open: cell,
   td_open: cell,
   th_close: () => '</p></td>',

@@ -1,6 +1,14 @@
 import {visibleText} from '../document/visible_text';
+import {FileError} from '../file_error';
 import {markdownPrintout} from './markdown_printout';
 import {wordPrintout} from './word_printout';
+
+// These parts are first read here, so a file can open well and still not print.
+function blameSideParts(cause) {
+  const message =
+    'This file’s headers, footers or notes are damaged. Ask the sender for a new copy.';
+  throw new FileError('damaged', {message, cause});
+}
 
 /**
  * All that a document prints, as HTML that is yet to be cut into pages.
@@ -17,4 +25,4 @@ import {wordPrintout} from './word_printout';
 export const printoutOf = async (file, doc, pageSize) =>
   file.format === 'md'
     ? markdownPrintout(visibleText(doc), pageSize)
-    : wordPrintout(file, doc, pageSize);
+    : wordPrintout(file, doc, pageSize).catch(blameSideParts);

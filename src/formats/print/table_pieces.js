@@ -1,3 +1,4 @@
+import once from 'lodash-es/once';
 import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 import takeWhile from 'lodash-es/takeWhile';
@@ -12,6 +13,7 @@ import {breakHtml} from './paragraph_pieces';
 import {rowPieces} from './row_pieces';
 
 const PIECE_SIZE = 1000;
+const LONGEST_MERGE = 20000;
 const WORD_2013 = 15;
 const LONGEST_HEADING = 1500;
 const MOST_HEADING_ROWS = 6;
@@ -77,7 +79,7 @@ export function* tablePieces(renderer, table, {labels, layout: around}) {
     .map((row, index) => ({
       row,
       settings: readProps(row.attrs.props),
-      cells: () => layout.cellsOf(table, index),
+      cells: once(() => layout.cellsOf(table, index)),
     }))
     .filter(({settings}) => !settings['w:del']);
   const heading = headingOf(rows);
@@ -110,19 +112,18 @@ export function* tablePieces(renderer, table, {labels, layout: around}) {
   }
 
   for (const row of rows.slice(heading.length)) {
-    if (
-      startsPage(row, renderer.styles) &&
-      row.cells().every(cell => cell.rows > 0)
-    ) {
+    // The rows of a merge share its height, so they are laid out together if they can be.
+    const isInMerge = row.cells().some(cell => cell.rows === 0);
+    if (!isInMerge && startsPage(row, renderer.styles)) {
       yield* flush();
       yield breakHtml('fresh');
     }
     for (const piece of rowPieces(renderer, row, labels)) {
-      waiting += piece;
-      size += sizeOf(row);
-      if (size >= PIECE_SIZE) {
+      if (size >= (isInMerge ? LONGEST_MERGE : PIECE_SIZE)) {
         yield* flush();
       }
+      waiting += piece;
+      size += sizeOf(row);
     }
   }
   yield* flush();

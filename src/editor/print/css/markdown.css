@@ -108,7 +108,7 @@
   border: var(--rule);
 }
 
-.markdown td > p {
+.markdown td > .paragraph {
   margin: 0;
 }
 
