@@ -54,7 +54,8 @@ function bundle(entry, minify) {
 /** The one HTML string that the WebView loads, with a hash that names the build. */
 function buildEditor(minify) {
   const {script, css, sources} = bundle('src/editor/index.js', minify);
-  const html = pageHtml(script, css);
+  // Inside a script, "<!--" can keep an HTML parser from seeing where the script ends.
+  const html = pageHtml(script.replaceAll('<!--', '<\\x21--'), css);
   const build = sha256(html, 'hex').slice(0, 16);
   writeGenerated('editor_page.json', {build, html});
   return sources;

@@ -1,8 +1,17 @@
-import {useImperativeHandle, useLayoutEffect, useMemo, useRef} from 'react';
+import once from 'lodash-es/once';
+import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
 
 // What the phone's WebView provides. It comes before the page's policy, which would bar it.
 const HOST_SCRIPT =
   '<script>ReactNativeWebView = {postMessage: message => parent.postMessage(message, "*")}</script>';
+
+const urlOf = once(html =>
+  URL.createObjectURL(
+    new Blob([html.replace('<head>', `<head>${HOST_SCRIPT}`)], {
+      type: 'text/html',
+    }),
+  ),
+);
 
 const FRAME_STYLE = {flex: 1, minHeight: 0, width: '100%', border: 0};
 
@@ -72,10 +81,7 @@ export function PageView({ref, html, onMessage, onTerminate}) {
       ref={frame}
       title="Document"
       onLoad={forwardTouches}
-      srcDoc={useMemo(
-        () => html.replace('<head>', `<head>${HOST_SCRIPT}`),
-        [html],
-      )}
+      src={urlOf(html)}
       style={FRAME_STYLE}
     />
   );

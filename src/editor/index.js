@@ -7,4 +7,6 @@ const session = new Session((event, payload) =>
   app.$callEvent('emit', event, payload),
 );
 const app = connectToApp(createCalls(session));
+// Its source is megabytes that the page has no more use for.
+document.currentScript.remove();
 session.emit('ready');

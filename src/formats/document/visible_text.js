@@ -27,18 +27,3 @@ export function visibleText(node) {
     fragmentText(node.content)
   );
 }
-
-/**
- * Where each child of a paragraph lies in its visible text (`start`, `end`) and in
- * its content (`offset`).
- */
-export function textPieces(paragraph) {
-  const pieces = [];
-  let start = 0;
-  paragraph.forEach((node, offset) => {
-    const end = start + visibleText(node).length;
-    pieces.push({node, offset, start, end});
-    start = end;
-  });
-  return pieces;
-}

@@ -33,7 +33,15 @@ function newDrawing(attrs, {additions, namespaces: {a, pic, r, wp}}) {
     tag('wp:extent', size) +
     tag('wp:docPr', {id, name, descr: attrs.description || null}) +
     tag('a:graphic', {'xmlns:a': a}, data);
-  return tag('w:drawing', {}, tag('wp:inline', {'xmlns:wp': wp}, content));
+  return tag(
+    'w:drawing',
+    {},
+    tag(
+      'wp:inline',
+      {'xmlns:wp': wp, distT: 0, distB: 0, distL: 0, distR: 0},
+      content,
+    ),
+  );
 }
 
 function resized(xml, attrs) {
