@@ -43,3 +43,15 @@ test('Markdown prints rendered, and a long list keeps its count from page to pag
     Array.from({length: 70}, (_, index) => index + 1),
   );
 });
+
+test('the preview prints for no other site', async () => {
+  const response = await fetch(
+    new URL('/print', process.env.DECKLE_PREVIEW_URL),
+    {
+      method: 'POST',
+      headers: {Origin: 'https://example.com'},
+      body: '<p>Hello</p>',
+    },
+  );
+  expect(response.status).toBe(403);
+});

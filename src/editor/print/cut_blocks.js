@@ -1,3 +1,4 @@
+import {lacksRoom} from './anchors';
 import {planParagraphCut} from './cut_paragraph';
 import {planTableCut} from './cut_table';
 import {startOfKept} from './keeping';
@@ -28,7 +29,7 @@ function planContainerCut(container, limit, isForced) {
 
 /** As `planCut`, for one block. What it cuts off is the block's next piece. */
 export function planBlockCut(block, limit, isForced) {
-  if (block.hasAttribute('data-whole') && !isForced) {
+  if ((block.hasAttribute('data-whole') || lacksRoom(block)) && !isForced) {
     return null;
   }
   if (block.matches('.paragraph')) {
@@ -52,7 +53,7 @@ export function planCut(container, limit, isForced) {
   const over = blocks.findIndex(
     block =>
       !block.matches('.anchor, .clearing') &&
-      reachesBelow(limit, rectOf(block)),
+      (reachesBelow(limit, rectOf(block)) || lacksRoom(block)),
   );
   if (over < 0) {
     return nothing;

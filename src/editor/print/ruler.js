@@ -1,7 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
+import {NEAREST_TO_EDGE} from '../../formats/print/paper';
 import {lengthOf, pixels, rectOf, storyOf, textEdgesOf} from './measure';
-
-const NEAREST_TO_EDGE = pixels(12);
 
 /** A paragraph's tab stops and indents, in pixels from where its column's text starts. */
 export class Ruler {
@@ -19,7 +18,7 @@ export class Ruler {
     const page = rectOf(paragraph.closest('.page'));
     const farthest = story.matches('td')
       ? this.width
-      : this.positionOf(page) + page.width - NEAREST_TO_EDGE;
+      : this.positionOf(page) + page.width - pixels(NEAREST_TO_EDGE);
     // Stops that go by the far margin move with it. The others line up with indents, which stay.
     const stops = JSON.parse(paragraph.dataset.stops ?? '[]').map(stop => {
       const at = pixels(stop.at);

@@ -1,5 +1,5 @@
 import {css, pt} from '../../formats/layout/css';
-import {PIXELS_PER_POINT} from '../../formats/print/paper';
+import {NEAREST_TO_EDGE, PIXELS_PER_POINT} from '../../formats/print/paper';
 import {arrange} from './arrange';
 import {Footnotes} from './footnotes';
 import {lengthOf, pixels, rectOf, setLengths} from './measure';
@@ -28,7 +28,8 @@ export class Sheet {
       '--pt': `${PIXELS_PER_POINT}px`,
       '--scale': String(setup.scale),
       '--stretch': String(setup.stretch),
-      '--widest': setup.width - margins.left,
+      '--widest':
+        setup.width - margins.left - Math.min(margins.right, NEAREST_TO_EDGE),
       width: pt(setup.width),
       height: pt(setup.height),
     });

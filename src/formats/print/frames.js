@@ -7,18 +7,20 @@ import {framePlacement} from './drawing/placement';
 
 const PLACING = ['w:x', 'w:y', 'w:xAlign', 'w:yAlign', 'w:w', 'w:dropCap'];
 
-function frameOf(block, layout) {
+function frameOf(block, {layout, isInTable}) {
+  // In a table, it is the old way to float the whole table, which prints in line.
   const attrs =
+    !isInTable &&
     block.isTextblock &&
     layout.shared(block.attrs).properties['w:framePr']?.attrs;
   return attrs && PLACING.some(name => name in attrs) ? attrs : null;
 }
 
 /** Groups blocks as `{frame, members}`. Neighbours with the same w:framePr share one frame. */
-export function framesIn(blocks, layout) {
+export function framesIn(blocks, context) {
   const groups = [];
   for (const block of blocks) {
-    const frame = frameOf(block, layout);
+    const frame = frameOf(block, context);
     if (!isEqual(frame, groups.at(-1)?.frame)) {
       groups.push({frame, members: []});
     }

@@ -2,7 +2,7 @@ import {isMarker, isSectionBreak} from '../document/chips';
 import {paragraphMarkProps, runPropsOf} from '../document/runs';
 import {nodes, schema} from '../document/schema';
 import {html} from '../layout/html';
-import {childValue, isOn} from '../xml/query';
+import {childValue, isOn, isTrue} from '../xml/query';
 import {escapeText} from '../xml/write_xml';
 import {flag, json} from './data_attributes';
 import {deal} from './deal';
@@ -58,6 +58,12 @@ const pagingAttributes = properties => ({
   'data-whole': flag(isOn(properties['w:keepLines'])),
   'data-lone-lines': flag(isOff(properties['w:widowControl'])),
   'data-off-grid': flag(isOff(properties['w:snapToGrid'])),
+  'data-auto-space':
+    ['before', 'after']
+      .filter(side =>
+        isTrue(properties['w:spacing']?.attrs[`w:${side}Autospacing`]),
+      )
+      .join(' ') || null,
   'data-stops': json(properties['w:tabs'] && tabStopsOf(properties)),
 });
 
@@ -68,7 +74,7 @@ export function* paragraphPieces(
   {layout, labels, previous, next},
 ) {
   const {props} = paragraph.attrs;
-  const {properties} = layout.shared(paragraph.attrs);
+  const {properties, styleId} = layout.shared(paragraph.attrs);
   const run = runProps => renderer.styles.run(props, runProps);
   const printed = paragraph.children.filter(
     node =>
@@ -84,6 +90,7 @@ export function* paragraphPieces(
     class: 'paragraph',
     ...layout.attributes(paragraph, {previous, next}),
     ...pagingAttributes(properties),
+    'data-contents': flag(renderer.styles.nameOf(styleId)?.startsWith('toc ')),
   };
   let label = labels.has(paragraph)
     ? labelHtml(renderer, paragraph, labels.get(paragraph))

@@ -43,7 +43,7 @@ export class PrintRenderer extends HtmlRenderer {
 
   /** Yields the HTML of blocks one element at a time, and only when it is asked for. */
   *pieces(blocks, context) {
-    for (const {frame, members} of framesIn(blocks, context.layout)) {
+    for (const {frame, members} of framesIn(blocks, context)) {
       const pieces = this.unframed(members, context);
       yield* frame ? [frameHtml(frame, [...pieces].join(''))] : pieces;
     }

@@ -69,6 +69,7 @@ export function* rowPieces(renderer, {row, settings, cells}, labels) {
         slot,
         renderer.blocks(contents[index][piece] ?? [], {
           layout: slot.paragraphs,
+          isInTable: true,
           labels,
         }),
         {isExact, continues},

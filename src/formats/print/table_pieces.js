@@ -73,7 +73,7 @@ function startsPage({row}, styles) {
 }
 
 /** Yields a table's HTML as tables of a few rows, each with the heading rows. */
-export function* tablePieces(renderer, table, {labels, layout: around}) {
+export function* tablePieces(renderer, table, {labels, isInTable}) {
   const layout = new TableLayout(renderer.styles, table);
   const rows = table.children
     .map((row, index) => ({
@@ -97,7 +97,7 @@ export function* tablePieces(renderer, table, {labels, layout: around}) {
     );
   const attributes = tableAttributes(
     layout,
-    around === renderer.bodyLayout && indentsText(renderer.part.settings),
+    !isInTable && indentsText(renderer.part.settings),
   );
   let waiting = '';
   let size = 0;

@@ -1,7 +1,7 @@
 import {openFile} from '../../../src/formats/open_file';
 import {printHtml} from '../../../src/formats/print/print_html';
 import {printoutOf} from '../../../src/formats/print/printout';
-import {docx, field, p, r, sdt, tbl, tr} from '../../support/docx';
+import {docx, field, fieldMark, p, r, sdt, tbl, tr} from '../../support/docx';
 import {section} from '../../support/sections';
 
 async function firstSection(bytes, name) {
@@ -105,4 +105,17 @@ test('the printed HTML bars scripts and the network, and its title stays text', 
   });
   expect(html).toMatch(/Content-Security-Policy" content="default-src 'none';/);
   expect(html).not.toMatch(/script-src|<script/);
+});
+
+test('a damaged header is named as the cause', async () => {
+  const body =
+    p() + section('<w:headerReference w:type="default" r:id="header"/>');
+  await expect(firstSection(docx(body, {header: '<w:p>'}))).rejects.toThrow(
+    /headers, footers or notes are damaged/,
+  );
+});
+
+test('the text after a field that is begun twice still prints', async () => {
+  const body = p(fieldMark('begin') + field('TITLE', 'Title')) + p('Body');
+  expect((await firstSection(docx(body))).texts).toEqual(['Title', 'Body']);
 });

@@ -71,6 +71,9 @@
 
   display: flex;
   flex-direction: column;
+  /* The text keeps its width in a box that narrower paper has squeezed, or it would spill. */
+  left: calc(50% - 50% / min(var(--stretch), 1));
+  width: calc(100% / min(var(--stretch), 1));
   font-style: normal;
   font-variant: normal;
   font-weight: normal;

@@ -25,6 +25,15 @@
   white-space: pre-wrap;
 }
 
+/* Automatic spacing only parts paragraphs from one another. */
+.word [data-auto-space~='before']:first-child {
+  margin-top: 0;
+}
+
+.word td > [data-auto-space~='after']:last-child {
+  margin-bottom: 0;
+}
+
 /* The paragraph's mark, which gives an empty last line its height. */
 .word .paragraph:not([data-cut])::after {
   content: '\a';
@@ -51,6 +60,13 @@
 .word a {
   color: inherit;
   text-decoration: none;
+}
+
+/* Word shows the links in a table of contents as plain text. */
+[data-contents] .link .run {
+  --ink: inherit !important;
+
+  text-decoration: none !important;
 }
 
 [data-kind='equation'] {
