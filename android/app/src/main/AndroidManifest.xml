@@ -16,7 +16,6 @@
     android:name=".MainApplication"
     android:label="@string/app_name"
     android:icon="@mipmap/ic_launcher"
-    android:roundIcon="@mipmap/ic_launcher_round"
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:theme="@style/AppTheme"
@@ -27,6 +26,7 @@
       android:name=".MainActivity"
       android:label="@string/app_name"
       android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:theme="@style/LaunchTheme"
       android:launchMode="singleTask"
       android:windowSoftInputMode="adjustResize"
       android:exported="true">
