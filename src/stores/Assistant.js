@@ -1,10 +1,11 @@
 import {reaction} from 'mobx';
 import {flow} from 'mobx-state-tree';
-import {cloudAnswer} from './cloud_answer';
+import {counted} from '../utils/counted';
 import {changesText} from './enums/ai_actions';
 import AiRequest from './models/AiRequest';
 import Exchange from './models/Exchange';
 import {store} from './store';
+import {cloudAnswer} from './tasks/cloud_answer';
 
 const TURNS_REMEMBERED = 6;
 
@@ -90,10 +91,6 @@ export default store('Assistant')
         self.update(FOR_EACH_DOCUMENT);
       },
 
-      update(changes) {
-        Object.assign(self, changes);
-      },
-
       /** Readies the panel, and resolves to whether it may show. Nothing is sent. */
       open: flow(function* () {
         const {allowance, gate} = self.root;
@@ -149,9 +146,7 @@ export default store('Assistant')
         }
         const count = yield applying;
         self.root.markdownPreview.hide();
-        self.env.device.toast(
-          `${count} ${count === 1 ? 'change' : 'changes'} applied`,
-        );
+        self.env.device.toast(`${counted(count, 'change')} applied`);
       }),
     };
   });

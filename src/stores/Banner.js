@@ -20,6 +20,9 @@ export default store('Banner')
       }
     },
 
+    showFailure: (title, {message}) =>
+      self.show({tone: 'error', title, message}),
+
     dismiss() {
       clearTimeout(self.timer);
       self.current = null;

@@ -1,5 +1,5 @@
 import {reaction} from 'mobx';
-import {addDisposer, flow} from 'mobx-state-tree';
+import {flow} from 'mobx-state-tree';
 import {withExtension} from '../utils/file_names';
 import {FORMATS} from './enums/formats';
 import {store} from './store';
@@ -25,10 +25,7 @@ export default store('Converting')
   }))
   .actions(self => ({
     start() {
-      addDisposer(
-        self,
-        reaction(() => self.root.editor.current, self.askWhatIsLeftOut),
-      );
+      reaction(() => self.root.editor.current, self.askWhatIsLeftOut);
     },
 
     askWhatIsLeftOut: flow(function* () {
@@ -56,11 +53,7 @@ export default store('Converting')
           banner.show({title: 'Saved an editable copy', message: caveat});
         }
       } catch (error) {
-        banner.show({
-          tone: 'error',
-          title: "This file couldn't be converted.",
-          message: error.message,
-        });
+        banner.showFailure("This file couldn't be converted.", error);
       } finally {
         self.is_converting = false;
       }

@@ -1,5 +1,7 @@
 import {store} from './store';
 
+export const CANCEL = {label: 'Cancel', kind: 'plain'};
+
 /** Questions for the user, shown one at a time. */
 export default store('Dialogs')
   .volatile(() => ({waiting: [], open_sheets: 0}))
@@ -17,6 +19,10 @@ export default store('Dialogs')
       new Promise(resolve => {
         self.waiting = [...self.waiting, {...question, resolve}];
       }),
+
+    /** Resolves to true if the user taps `verb`, and not Cancel. */
+    confirm: ({verb, kind = 'danger', ...words}) =>
+      self.ask({...words, choices: [{label: verb, value: true, kind}, CANCEL]}),
 
     /** A sheet covers the whole app, so while one is open it shows the question itself. */
     countSheet(change) {

@@ -1,5 +1,6 @@
 import {when} from 'mobx';
 import {createQueue} from '../utils/queue';
+import {CANCEL} from './Dialogs';
 import {showInPage} from './show_in_page';
 import {store} from './store';
 
@@ -120,7 +121,7 @@ export default store('Editor')
           choices: [
             {label: 'Save', value: 'save', kind: 'primary'},
             {label: 'Discard', value: 'discard', kind: 'danger'},
-            {label: 'Cancel', kind: 'plain'},
+            CANCEL,
           ],
         });
         if (choice === 'save') {

@@ -1,5 +1,5 @@
 import {reaction} from 'mobx';
-import {CAUTIONS, LOCKS} from './enums/explanations';
+import {CAUTIONS, LOCKS} from './messages/explanations';
 import {store} from './store';
 
 /** Says why a part of the document is locked, and what its author asked of editors. */

@@ -2,14 +2,10 @@ import {flow} from 'mobx-state-tree';
 import {withExtension, withoutExtension} from '../utils/file_names';
 import {newId} from '../utils/ids';
 import {createQueue} from '../utils/queue';
-import {PdfExport} from './pdf_export';
 import {store} from './store';
+import {PdfExport} from './tasks/pdf_export';
 
-const failure = ({message}) => ({
-  tone: 'error',
-  title: 'Couldn’t export the PDF',
-  message,
-});
+const FAILED = 'Couldn’t export the PDF';
 
 const gaps = names => ({
   tone: 'warning',
@@ -55,7 +51,7 @@ export default store('Exporting')
         return await inTurn(() => steps.make(options));
       } catch (error) {
         if (isWanted()) {
-          banner.show(failure(error));
+          banner.showFailure(FAILED, error);
         }
       } finally {
         if (self.request === request) {
@@ -74,7 +70,7 @@ export default store('Exporting')
           name: withExtension(name, 'pdf'),
           mimeType: 'application/pdf',
         })
-        .catch(error => banner.show(failure(error)));
+        .catch(error => banner.showFailure(FAILED, error));
     }
 
     return {

@@ -39,10 +39,6 @@ export default store('Find')
         );
       },
 
-      update(changes) {
-        Object.assign(self, changes);
-      },
-
       open() {
         self.root.markdownPreview.hide();
         self.is_open = true;

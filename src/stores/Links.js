@@ -24,13 +24,11 @@ export default store('Links').actions(self => ({
       });
       return;
     }
-    const isWanted = await dialogs.ask({
+    const isWanted = await dialogs.confirm({
       title: 'Open this link?',
       message: url,
-      choices: [
-        {label: 'Open', value: true, kind: 'primary'},
-        {label: 'Cancel', kind: 'plain'},
-      ],
+      verb: 'Open',
+      kind: 'primary',
     });
     if (isWanted) {
       await self.env.device.openUrl(url).catch(() =>

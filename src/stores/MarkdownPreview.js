@@ -1,5 +1,5 @@
 import {reaction} from 'mobx';
-import {addDisposer, flow} from 'mobx-state-tree';
+import {flow} from 'mobx-state-tree';
 import {store} from './store';
 
 /** Whether a Markdown file shows as it will be read, and the `content` to draw if so. */
@@ -13,10 +13,7 @@ export default store('MarkdownPreview')
   }))
   .actions(self => ({
     start() {
-      addDisposer(
-        self,
-        reaction(() => self.root.editor.document, self.hide),
-      );
+      reaction(() => self.root.editor.document, self.hide);
     },
 
     show: flow(function* () {

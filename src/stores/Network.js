@@ -4,10 +4,6 @@ export default store('Network')
   .volatile(() => ({is_online: true}))
   .actions(self => ({
     load() {
-      self.env.device.watchConnection(self.setOnline);
-    },
-
-    setOnline(isOnline) {
-      self.is_online = isOnline;
+      self.env.device.watchConnection(is_online => self.update({is_online}));
     },
   }));

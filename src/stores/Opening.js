@@ -1,8 +1,8 @@
 import {when} from 'mobx';
 import {createQueue} from '../utils/queue';
 import {MAX_FILE_MB, MB, SLOW_FILE_MB} from './enums/file_sizes';
+import {earlierWork, failureToOpen, LARGE_FILE} from './messages/opening';
 import {copyPathOf, newCopyUri} from './models/RecentDocument';
-import {earlierWork, failureToOpen, LARGE_FILE} from './opening_banners';
 import {store} from './store';
 
 /** Every way in which a document reaches the Editor. Each resolves to whether it opened. */

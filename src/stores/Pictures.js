@@ -9,11 +9,7 @@ export default store('Pictures').actions(self => ({
         await page.call('insertPhoto', photo);
       }
     } catch (error) {
-      banner.show({
-        tone: 'error',
-        title: 'Couldn’t insert the picture',
-        message: error.message,
-      });
+      banner.showFailure('Couldn’t insert the picture', error);
     }
   },
 }));

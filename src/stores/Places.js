@@ -18,7 +18,7 @@ export default store('Places', {places: types.array(Place)})
     async load() {
       const {editor, page, zoom} = self.root;
       await persist(self, 'Place');
-      page.on('place', self.moveTo);
+      page.on('place', position => self.update({position}));
       reaction(
         () => editor.current,
         document => document && self.returnTo(document.id),
@@ -32,10 +32,6 @@ export default store('Places', {places: types.array(Place)})
           },
         place => place && self.remember(place),
       );
-    },
-
-    moveTo(position) {
-      self.position = position;
     },
 
     returnTo(documentId) {

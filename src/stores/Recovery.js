@@ -44,13 +44,10 @@ export default store('Recovery', {sessions: types.array(EditSession)})
     },
 
     async discard(session) {
-      const isSure = await self.root.dialogs.ask({
+      const isSure = await self.root.dialogs.confirm({
         title: 'Discard these changes?',
         message: `Your changes to “${session.name}” will be gone for good.`,
-        choices: [
-          {label: 'Discard', value: true, kind: 'danger'},
-          {label: 'Cancel', kind: 'plain'},
-        ],
+        verb: 'Discard',
       });
       if (isSure) {
         session.update({dirty: false});

@@ -9,8 +9,8 @@ import Describing from './Describing';
 import Dialogs from './Dialogs';
 import Editor from './Editor';
 import Explanations from './Explanations';
-import Find from './Find';
 import Exporting from './Exporting';
+import Find from './Find';
 import FormPhoto from './FormPhoto';
 import Gate from './Gate';
 import Invoices from './Invoices';
@@ -46,9 +46,8 @@ const STORES = {
   dialogs: Dialogs,
   editor: Editor,
   explanations: Explanations,
-  find: Find,
   exporting: Exporting,
-  gate: Gate,
+  find: Find,
   formPhoto: FormPhoto,
   gate: Gate,
   invoices: Invoices,

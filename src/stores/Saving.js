@@ -1,3 +1,4 @@
+import {CANCEL} from './Dialogs';
 import {store} from './store';
 
 /** Save and Save as. Each resolves to whether the document was saved. */
@@ -11,7 +12,7 @@ export default store('Saving')
         choices: [
           {label: 'Save as', value: 'elsewhere', kind: 'primary'},
           {label: 'Replace', value: 'replace', kind: 'danger'},
-          {label: 'Cancel', kind: 'plain'},
+          CANCEL,
         ],
       });
 
@@ -81,7 +82,7 @@ export default store('Saving')
       if (self.is_saving || !document) {
         return false;
       }
-      self.setSaving(true);
+      self.update({is_saving: true});
       if (banner.current?.tone === 'error') {
         banner.dismiss();
       }
@@ -94,17 +95,13 @@ export default store('Saving')
           return isSaved;
         })
         .catch(self.report)
-        .finally(() => self.setSaving(false));
+        .finally(() => self.update({is_saving: false}));
     }
 
     return {
       save: () => saveWith(writeInPlace),
 
       saveAs: () => saveWith(writeElsewhere),
-
-      setSaving(isSaving) {
-        self.is_saving = isSaving;
-      },
 
       report({message}) {
         const {banner, editor} = self.root;

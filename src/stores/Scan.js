@@ -1,7 +1,7 @@
 import {lightFormat} from 'date-fns/lightFormat';
 import {flow, types} from 'mobx-state-tree';
 import {joinPages} from '../utils/scan/join_pages';
-import {MESSAGES, QUESTIONS} from './enums/scan_messages';
+import {MESSAGES, QUESTIONS} from './messages/scan';
 import ScannedPage from './models/ScannedPage';
 import {persist} from './persist';
 import {store} from './store';
@@ -65,8 +65,8 @@ export default store('Scan', {pages: types.array(ScannedPage)})
         } else if (text === '') {
           banner.show(MESSAGES.no_text);
         }
-      } catch ({message}) {
-        banner.show({...MESSAGES.failed, message});
+      } catch (error) {
+        banner.showFailure('Couldn’t scan the page', error);
       }
     }),
 
@@ -83,7 +83,7 @@ export default store('Scan', {pages: types.array(ScannedPage)})
     retake: flow(function* (page) {
       if (
         !page.isCorrected ||
-        (yield self.root.dialogs.ask(QUESTIONS.retake))
+        (yield self.root.dialogs.confirm(QUESTIONS.retake))
       ) {
         self.retaken = page;
         self.wants_camera = true;
@@ -91,7 +91,7 @@ export default store('Scan', {pages: types.array(ScannedPage)})
     }),
 
     remove: flow(function* (page) {
-      if (yield self.root.dialogs.ask(QUESTIONS.remove)) {
+      if (yield self.root.dialogs.confirm(QUESTIONS.remove)) {
         self.pages.remove(page);
       }
     }),
@@ -103,7 +103,7 @@ export default store('Scan', {pages: types.array(ScannedPage)})
       }
       if (!self.is_reviewing) {
         self.review();
-      } else if (yield self.root.dialogs.ask(QUESTIONS.discard)) {
+      } else if (yield self.root.dialogs.confirm(QUESTIONS.discard)) {
         self.pages.clear();
       }
       return !self.has_pages;

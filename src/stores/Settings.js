@@ -12,20 +12,13 @@ export default store('Settings', {
 }).actions(self => ({
   load: () => persist(self, 'Settings'),
 
-  update(changes) {
-    Object.assign(self, changes);
-  },
-
   async clearRecents() {
     const {aiRequests, dialogs, recents} = self.root;
-    const isSure = await dialogs.ask({
+    const isSure = await dialogs.confirm({
       title: 'Clear recents?',
       message:
         'This empties the list, and deletes past AI answers and Deckle’s copies of files that were sent to it. Your own files stay where they are.',
-      choices: [
-        {label: 'Clear', value: true, kind: 'danger'},
-        {label: 'Cancel', kind: 'plain'},
-      ],
+      verb: 'Clear',
     });
     if (isSure) {
       aiRequests.clear();

@@ -38,9 +38,7 @@ export default store('Sharing')
         const {banner, editor, page} = self.root;
         await share(editor.document.outward, async path =>
           page.receiveFile(await page.call('exportFile'), path),
-        ).catch(({message}) =>
-          banner.show({tone: 'error', title: 'Couldn’t share', message}),
-        );
+        ).catch(error => banner.showFailure('Couldn’t share', error));
       },
     };
   });

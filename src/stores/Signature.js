@@ -53,13 +53,10 @@ export default store('Signature', {
     },
 
     delete: flow(function* () {
-      const isWanted = yield self.root.dialogs.ask({
+      const isWanted = yield self.root.dialogs.confirm({
         title: 'Delete your signature?',
         message: 'It stays in the documents that you have already signed.',
-        choices: [
-          {label: 'Delete', value: true, kind: 'danger'},
-          {label: 'Cancel', kind: 'plain'},
-        ],
+        verb: 'Delete',
       });
       if (isWanted) {
         self.strokes = [];

@@ -1,5 +1,6 @@
 import {flow, types} from 'mobx-state-tree';
 import {safeFileName} from '../utils/file_names';
+import {CANCEL} from './Dialogs';
 import Draft from './models/Draft';
 import {persist} from './persist';
 import {store} from './store';
@@ -62,13 +63,10 @@ export default store('Templates', {drafts: types.array(Draft)})
     async removeEntry(entry, title) {
       const isMeant =
         entry.is_blank ||
-        (await self.root.dialogs.ask({
+        (await self.root.dialogs.confirm({
           title: `Remove ${title}?`,
           message: 'What you typed in it will be deleted.',
-          choices: [
-            {label: 'Remove', value: true, kind: 'danger'},
-            {label: 'Cancel', kind: 'plain'},
-          ],
+          verb: 'Remove',
         }));
       if (isMeant) {
         entry.draft.removeEntry(entry);
@@ -87,7 +85,7 @@ export default store('Templates', {drafts: types.array(Draft)})
             value: 'parties',
             kind: 'danger',
           },
-          {label: 'Cancel', kind: 'plain'},
+          CANCEL,
         ].filter(Boolean),
       });
       if (choice === 'parties') {

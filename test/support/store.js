@@ -13,7 +13,6 @@ function memoryNavigator() {
     screens,
     show,
     showEditor: () => show('Editor'),
-    showHome: () => show('Home'),
     leaveEditor: () => screens.at(-1) === 'Editor' && screens.pop(),
   };
 }

@@ -73,10 +73,6 @@ export default store('EditSession', {
     ),
   }))
   .actions(self => ({
-    update(changes) {
-      Object.assign(self, changes);
-    },
-
     writeOriginal: writeTo =>
       self.inTurn(async () => {
         await self.env.device.files.makeFolder(self.folder);

@@ -77,10 +77,6 @@ export default store('PendingSave', {
     }
 
     return {
-      update(changes) {
-        Object.assign(self, changes);
-      },
-
       markSafe() {
         self.draft = null;
       },

@@ -1,4 +1,4 @@
-import {MAX_FILE_MB, SLOW_FILE_MB} from './enums/file_sizes';
+import {MAX_FILE_MB, SLOW_FILE_MB} from '../enums/file_sizes';
 
 export const LARGE_FILE = {
   tone: 'warning',

@@ -1,5 +1,5 @@
-import {asText, INPUT_CAP, rewriteInBatches} from '../api/document_text';
-import {changesText} from './enums/ai_actions';
+import {asText, INPUT_CAP, rewriteInBatches} from '../../api/document_text';
+import {changesText} from '../enums/ai_actions';
 
 const CALLS = {
   brief: (ai, paragraphs, _, options) => ai.brief(asText(paragraphs), options),
