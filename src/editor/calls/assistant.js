@@ -6,7 +6,7 @@ import {showParagraph} from '../plugins/spotlight';
 
 export const assistantCalls = session => ({
   readParagraphs: options => readParagraphs(session.view.state, options),
-  locateCitations: list => locateCitations(session.view.state.doc, list),
+  locateCitations: list => locateCitations(session.view.state, list),
   previewSuggestions: list => previewSuggestions(session.view.state, list),
   applySuggestions: list => applySuggestions(session.view, list),
   showParagraph: id => showParagraph(session.view, id),

@@ -1,6 +1,7 @@
 import {nodes} from '../../formats/document/schema';
 import {visibleText} from '../../formats/document/visible_text';
 import {paragraphsIn} from '../../formats/document/walk';
+import {listNumbers} from '../assistant/list_numbers';
 import {readable} from '../assistant/readable';
 
 const LONGEST_LABEL = 80;
@@ -38,11 +39,14 @@ function shownText(paragraph, file) {
     .join('');
 }
 
-/** All that the worker sees of a document: `{id, text, label, isListItem}` for each paragraph. */
-export const labelledParagraphs = (doc, file) =>
-  paragraphsIn(doc).map(({node, pos}) => ({
+/** All that the worker sees of a document: `{id, text, label, number, isListItem}` for each paragraph. */
+export function labelledParagraphs(doc, file) {
+  const numberOf = listNumbers(doc, file);
+  return paragraphsIn(doc).map(({node, pos}) => ({
     id: node.attrs.id,
     text: shownText(node, file),
     label: cellLabel(doc.resolve(pos)),
+    number: numberOf(node),
     isListItem: 'w:numPr' in file.styles.paragraph(node.attrs.props),
   }));
+}

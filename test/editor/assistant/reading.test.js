@@ -2,6 +2,7 @@ import {locateCitations} from '../../../src/editor/assistant/citations';
 import {readParagraphs} from '../../../src/editor/assistant/read_paragraphs';
 import {field, p, r, tbl, tr} from '../../support/docx';
 import {edit} from '../../support/editing';
+import {listed, NUMBERING} from '../../support/samples';
 
 const textsOf = ({state}, options) =>
   readParagraphs(state, {limit: 100, ...options}).paragraphs.map(
@@ -51,5 +52,31 @@ test.each([
   ['nowhere, with a blank quote', 'p9', '…', null],
 ])('a citation is found %s', async (_, paragraphId, quote, found) => {
   const {state} = await edit(p('The rent') + p('The tenant’s deposit'));
-  expect(locateCitations(state.doc, [{paragraphId, quote}])).toEqual([found]);
+  expect(locateCitations(state, [{paragraphId, quote}])).toEqual([found]);
+});
+
+describe('automatic numbers', () => {
+  const contract = () =>
+    edit(
+      p('Rent', listed(1)) +
+        p('Due monthly', listed(1, 1)) +
+        p('Keys', listed(2)),
+      {numbering: NUMBERING},
+    );
+
+  test('are read, but not as text to change', async () => {
+    const editing = await contract();
+    expect(textsOf(editing)).toEqual(['1. Rent', '1(a) Due monthly', 'Keys']);
+    expect(textsOf(editing, {onlyEditable: true})).toEqual([
+      'Rent',
+      'Due monthly',
+      'Keys',
+    ]);
+  });
+
+  test('may be part of a quote', async () => {
+    const {state} = await contract();
+    const citation = {paragraphId: 'p9', quote: '1(a) Due'};
+    expect(locateCitations(state, [citation])).toEqual(['p2']);
+  });
 });

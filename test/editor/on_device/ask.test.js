@@ -69,3 +69,11 @@ test('words of another script are matched as they are written', () => {
     {paragraphId: 'p0', quote: 'किराया पाँच हज़ार है।'},
   ]);
 });
+
+test.each([
+  ['What does clause 4.2 say?', '4.2.'],
+  ['Explain section 4 (b).', 'Section 4(b)'],
+])('“%s” finds the paragraph numbered “%s”', (question, number) => {
+  const contract = LEASE.with(10, {...LEASE[10], number});
+  expect(ask(contract, question).answer).toContain('Pets are not allowed');
+});

@@ -3,6 +3,7 @@ import uniqBy from 'lodash-es/uniqBy';
 import {keySentences} from '../brief/key_sentences';
 import {clip, excerpt} from '../text/excerpt';
 import {sentencesIn} from '../text/sentences';
+import {namedClause} from './clauses';
 import {readQuestion} from './question';
 import {search} from './search';
 
@@ -33,9 +34,9 @@ function passagesFor(question, sentences) {
   if (question.wantsOverview) {
     return keySentences(sentences);
   }
-  const matches = search(sentences, question).flatMap(match =>
-    withWhatFollows(match, sentences),
-  );
+  const clause = namedClause(question.text, sentences);
+  const found = clause.length ? clause : search(sentences, question);
+  const matches = found.flatMap(match => withWhatFollows(match, sentences));
   // "How much is it?" names no subject, so any sum may be the answer.
   return matches.length || question.subject.length
     ? matches

@@ -44,6 +44,7 @@ export function sentencesIn(paragraphs) {
       text,
       paragraphId: paragraph.id,
       label: paragraph.label,
+      number: paragraph.number,
       heading,
       isHeading,
       isOpening: index === 0,
