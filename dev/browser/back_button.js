@@ -1,3 +1,5 @@
+import {getSheetStack, SheetManager} from 'react-native-actions-sheet';
+
 const listeners = [];
 
 export function onBackPress(listener) {
@@ -14,8 +16,11 @@ export function followBrowserBack(navigation) {
   };
   navigation.addListener('state', arm);
   window.addEventListener('popstate', () => {
+    const sheet = getSheetStack().at(-1);
     if (listeners.length > 0) {
       listeners.at(-1)();
+    } else if (sheet) {
+      SheetManager.hide(sheet.id);
     } else if (navigation.canGoBack()) {
       navigation.goBack();
     }

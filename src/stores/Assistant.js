@@ -140,12 +140,11 @@ export default store('Assistant')
 
       applySelected: flow(function* () {
         const exchange = self.latest;
-        const applying = exchange.apply();
+        const applying = self.root.editor.workOn(exchange.apply);
         if (exchange.suggestions.length === 0) {
           forget(exchange);
         }
         const count = yield applying;
-        self.root.markdownPreview.hide();
         self.env.device.toast(`${counted(count, 'change')} applied`);
       }),
     };

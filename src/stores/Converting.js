@@ -23,39 +23,45 @@ export default store('Converting')
         : 'The copy is a new file. The original stays as it is.';
     },
   }))
-  .actions(self => ({
-    start() {
-      reaction(() => self.root.editor.current, self.askWhatIsLeftOut);
-    },
+  .actions(self => {
+    async function writeCopy({folder, name}) {
+      const {page, writing} = self.root;
+      const path = `${folder}/converted`;
+      await page.receiveFile(await page.call('exportConverted'), path);
+      return writing.writeThroughPicker(path, {
+        name: withExtension(name, 'docx'),
+        ...FORMATS.docx,
+      });
+    }
 
-    askWhatIsLeftOut: flow(function* () {
-      self.left_out = [];
-      if (self.is_offered) {
-        self.left_out = yield self.root.page
-          .call('listLeftOut')
-          .catch(() => []);
-      }
-    }),
+    return {
+      start() {
+        reaction(() => self.root.editor.current, self.askWhatIsLeftOut);
+      },
 
-    convert: flow(function* () {
-      const {banner, editor, opening, page, writing} = self.root;
-      const {caveat} = self;
-      const path = `${editor.document.folder}/converted`;
-      const name = withExtension(editor.document.name, 'docx');
-      self.is_converting = true;
-      try {
-        yield page.receiveFile(yield page.call('exportConverted'), path);
-        const copy = yield writing.writeThroughPicker(path, {
-          name,
-          ...FORMATS.docx,
-        });
-        if (copy && (yield opening.openFile(copy))) {
-          banner.show({title: 'Saved an editable copy', message: caveat});
+      askWhatIsLeftOut: flow(function* () {
+        self.left_out = [];
+        if (self.is_offered) {
+          self.left_out = yield self.root.page
+            .call('listLeftOut')
+            .catch(() => []);
         }
-      } catch (error) {
-        banner.showFailure("This file couldn't be converted.", error);
-      } finally {
-        self.is_converting = false;
-      }
-    }),
-  }));
+      }),
+
+      convert: flow(function* () {
+        const {banner, editor, opening} = self.root;
+        const {caveat} = self;
+        self.is_converting = true;
+        try {
+          const copy = yield editor.workOn(writeCopy);
+          if (copy && (yield opening.openFile(copy))) {
+            banner.show({title: 'Saved an editable copy', message: caveat});
+          }
+        } catch (error) {
+          banner.showFailure("This file couldn't be converted.", error);
+        } finally {
+          self.is_converting = false;
+        }
+      }),
+    };
+  });

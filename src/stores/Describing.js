@@ -16,9 +16,9 @@ export default store('Describing')
     },
   }))
   .actions(self => {
-    /** A draft's badge and flag, which stay until they are dismissed or the draft closes. */
+    /** A draft's badge and flag. */
     function showSource(request) {
-      const {banner, editor, reports} = self.root;
+      const {banner, reports} = self.root;
       function report() {
         reports.file(request);
         banner.dismiss();
@@ -29,11 +29,6 @@ export default store('Describing')
         message: 'AI wrote this draft, so check it.',
         actions: [{label: 'Report', icon: 'flag', onPress: report}],
       });
-      const shown = banner.current;
-      when(
-        () => !editor.document,
-        () => banner.current === shown && banner.dismiss(),
-      );
     }
 
     async function openDraft(request) {

@@ -29,6 +29,10 @@ export default store('Dialogs')
       self.open_sheets += change;
     },
 
+    dismissAll() {
+      self.waiting.forEach(() => self.answer());
+    },
+
     answer(value) {
       self.current?.resolve(value);
       self.waiting = self.waiting.slice(1);

@@ -11,6 +11,7 @@ export default store('Editor')
     // The next document. The current one stays until this one has opened.
     arriving: null,
     status: {},
+    jobs: 0,
     is_reloading: false,
     may_discard: false,
   }))
@@ -26,6 +27,13 @@ export default store('Editor')
     },
     get is_dirty() {
       return self.is_open && (self.status.has_changes || !self.current.uri);
+    },
+    get is_busy() {
+      return self.jobs > 0 || self.is_reloading || self.root.saving.is_saving;
+    },
+    /** With a caret in the text, the news of a keystroke may still be on its way. */
+    get may_lose_work() {
+      return Boolean(self.is_dirty || self.is_busy || self.status.has_caret);
     },
     holds: document => [self.current, self.arriving].includes(document),
   }))
@@ -101,13 +109,28 @@ export default store('Editor')
       },
 
       run(command, options) {
-        self.root.page.tell('runCommand', command, options);
+        const {page} = self.root;
+        if (page.is_ready) {
+          self.workOn(() => page.call('runCommand', command, options));
+        }
       },
+
+      /** Runs `job(document)`. Saving, sending and leaving wait for its end. */
+      async workOn(job) {
+        self.update({jobs: self.jobs + 1});
+        try {
+          return await job(self.current);
+        } finally {
+          self.update({jobs: self.jobs - 1});
+        }
+      },
+
+      afterJobs: () => when(() => self.jobs === 0),
 
       /** Asks about unsaved work, if there is any. Resolves to whether the document may close. */
       async confirmLeave() {
         const {dialogs, page, saving} = self.root;
-        await when(() => !saving.is_saving && !self.is_reloading);
+        await when(() => !self.is_busy);
         const isDirty =
           self.is_open &&
           (!self.current.uri ||
@@ -133,6 +156,9 @@ export default store('Editor')
       },
 
       close() {
+        if (self.is_open) {
+          self.root.banner.dismiss();
+        }
         const released = letGo();
         self.update({arriving: null, status: {}, is_reloading: false});
         return released;

@@ -33,7 +33,7 @@ export default store('Exporting')
 
     /** Resolves to nothing if the export failed or was cancelled. */
     async function make(request) {
-      const {banner, page, settings} = self.root;
+      const {banner, editor, page, settings} = self.root;
       const {document, folder} = request;
       const isWanted = () => self.is_exporting && self.request === request;
       const steps = new PdfExport({
@@ -48,6 +48,7 @@ export default store('Exporting')
         title: withoutExtension(document.name),
       };
       try {
+        await editor.afterJobs();
         return await inTurn(() => steps.make(options));
       } catch (error) {
         if (isWanted()) {

@@ -1,4 +1,4 @@
-import {reaction} from 'mobx';
+import {autorun, reaction} from 'mobx';
 import {counted} from '../utils/counted';
 import {store} from './store';
 
@@ -14,12 +14,12 @@ export default store('Find')
   }))
   .actions(self => {
     async function replaceWith(call) {
-      const {replaced, locked} = await self.root.page.call(
-        call,
-        self.replacement,
+      const {banner, editor, page} = self.root;
+      const {replaced, locked} = await editor.workOn(() =>
+        page.call(call, self.replacement),
       );
       if (locked > 0) {
-        self.root.banner.show({
+        banner.show({
           icon: 'lock',
           title: replaced > 0 && `Replaced ${replaced}`,
           message: `Left ${counted(locked, 'match', 'matches')} in locked content, such as a field or a tracked change.`,
@@ -33,10 +33,13 @@ export default store('Find')
         const {editor, page} = self.root;
         page.on('found', self.update);
         reaction(() => editor.document, self.close);
-        reaction(
-          () => [self.is_open ? self.query : '', {matchCase: self.match_case}],
-          search => editor.is_open && page.tell('find', ...search),
-        );
+        // A page that has restarted is told of the search again.
+        autorun(() => {
+          if (!editor.is_loading) {
+            const query = self.is_open ? self.query : '';
+            page.tell('find', query, {matchCase: self.match_case});
+          }
+        });
       },
 
       open() {

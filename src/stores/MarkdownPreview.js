@@ -14,14 +14,25 @@ export default store('MarkdownPreview')
   .actions(self => ({
     start() {
       reaction(() => self.root.editor.document, self.hide);
+      // The assistant, Review changes and Scan can all edit behind the preview.
+      self.root.page.on('edits', self.redraw);
     },
 
-    show: flow(function* () {
-      const {page} = self.root;
+    show() {
+      const {find, page} = self.root;
       self.is_shown = true;
+      find.close();
       page.tell('blur');
-      const content = yield page.call('splitMarkdown').catch(self.hide);
-      self.content = self.is_shown ? content : null;
+      return self.redraw();
+    },
+
+    redraw: flow(function* () {
+      if (self.is_shown) {
+        const content = yield self.root.page
+          .call('splitMarkdown')
+          .catch(self.hide);
+        self.content = self.is_shown ? content : null;
+      }
     }),
 
     hide() {

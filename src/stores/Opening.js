@@ -49,10 +49,12 @@ export default store('Opening').actions(self => {
 
   const open = (document, obtain) =>
     inTurn(async () => {
-      const {editor, recovery} = self.root;
+      const {dialogs, editor, recovery} = self.root;
       if (editor.holds(document)) {
         return true;
       }
+      // A question that is up belongs to what the user has left for this file.
+      dialogs.dismissAll();
       const isOpen =
         (await editor.confirmLeave()) &&
         (await editor

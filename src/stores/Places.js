@@ -20,7 +20,7 @@ export default store('Places', {places: types.array(Place)})
       await persist(self, 'Place');
       page.on('place', position => self.update({position}));
       reaction(
-        () => editor.current,
+        () => !editor.is_reloading && editor.current,
         document => document && self.returnTo(document.id),
       );
       reaction(
@@ -43,6 +43,10 @@ export default store('Places', {places: types.array(Place)})
       if (position > 0) {
         self.root.page.tell('showPlace', {position, zoom: zoom / 100});
       }
+    },
+
+    clear() {
+      self.places.clear();
     },
 
     remember(place) {

@@ -88,6 +88,7 @@ export default store('Saving')
       }
       return document
         .inTurn(async () => {
+          await editor.afterJobs();
           const isSaved = await write(document);
           if (isSaved) {
             await announce(document);

@@ -98,7 +98,8 @@ export default store('Scan', {pages: types.array(ScannedPage)})
 
     /** Resolves to whether Scan may close. From the camera, Back leads to the pages first. */
     confirmLeave: flow(function* () {
-      if (self.is_finishing) {
+      // If a file is shared in, the pages wait for the next visit.
+      if (self.is_finishing || self.root.editor.arriving) {
         return true;
       }
       if (!self.is_reviewing) {
@@ -117,33 +118,36 @@ export default store('Scan', {pages: types.array(ScannedPage)})
     },
 
     /** Lets go of the pages only once `deliver()` says that their text is in a document. */
-    finishWith: flow(function* (deliver) {
+    finishWith: flow(function* (deliver, onFailure) {
+      if (self.is_finishing) {
+        return;
+      }
       self.is_finishing = true;
       const isDelivered = yield deliver().catch(() => false);
       self.is_finishing = false;
       if (isDelivered) {
         self.pages.clear();
+      } else {
+        onFailure();
       }
-      return isDelivered;
     }),
 
-    async createDocument() {
+    createDocument() {
       const {opening, page} = self.root;
       const name = `Scan ${lightFormat(new Date(), 'yyyy-MM-dd')}.docx`;
       const fill = blank => page.call('fillWithScan', blank, self.text);
-      if (!(await self.finishWith(() => opening.openNew({name, fill})))) {
-        self.env.navigator.show('Scan');
-      }
+      return self.finishWith(
+        () => opening.openNew({name, fill}),
+        () => self.env.navigator.show('Scan'),
+      );
     },
 
-    async insert() {
-      const {banner, page} = self.root;
-      const isInserted = await self.finishWith(() => {
+    insert() {
+      const {banner, editor, page} = self.root;
+      function deliver() {
         self.env.navigator.showEditor();
-        return page.call('insertScan', self.text);
-      });
-      if (!isInserted) {
-        banner.show(MESSAGES.not_inserted);
+        return editor.workOn(() => page.call('insertScan', self.text));
       }
+      return self.finishWith(deliver, () => banner.show(MESSAGES.not_inserted));
     },
   }));

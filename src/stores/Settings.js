@@ -13,7 +13,7 @@ export default store('Settings', {
   load: () => persist(self, 'Settings'),
 
   async clearRecents() {
-    const {aiRequests, dialogs, recents} = self.root;
+    const {aiRequests, dialogs, places, recents, sharing} = self.root;
     const isSure = await dialogs.confirm({
       title: 'Clear recents?',
       message:
@@ -21,8 +21,9 @@ export default store('Settings', {
       verb: 'Clear',
     });
     if (isSure) {
-      aiRequests.clear();
-      await recents.clear();
+      await Promise.all(
+        [aiRequests, places, recents, sharing].map(each => each.clear()),
+      );
       self.env.device.toast('Recents cleared');
     }
   },

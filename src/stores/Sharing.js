@@ -10,14 +10,21 @@ export default store('Sharing')
     },
   }))
   .actions(self => {
-    async function share({name, mimeType}, writeTo) {
-      const {path} = await self.stage(name, writeTo);
-      await self.env.device.documents.share(path, {mimeType});
+    const offer = ({path}, {mimeType}) =>
+      self.env.device.documents.share(path, {mimeType});
+
+    function stageDocument({outward}) {
+      const {page} = self.root;
+      return self.stage(outward.name, async path =>
+        page.receiveFile(await page.call('exportFile'), path),
+      );
     }
 
     return {
       // Another app may read a copy long after the share sheet has closed.
-      load: () => self.env.device.files.remove(self.folder).catch(() => {}),
+      load: () => self.clear(),
+
+      clear: () => self.env.device.files.remove(self.folder).catch(() => {}),
 
       /** Has a file written in a folder of its own, since other apps take its name from its path. */
       async stage(displayName, writeTo) {
@@ -29,16 +36,23 @@ export default store('Sharing')
         return {name, folder, path};
       },
 
+      stageCopy: (path, name) =>
+        self.stage(name, copy => self.env.device.files.copy(path, copy)),
+
       /** Offers a copy of a private file in the share sheet, as `{name, mimeType}`. */
-      shareFile: (path, as) =>
-        share(as, copy => self.env.device.files.copy(path, copy)),
+      shareFile: async (path, as) =>
+        offer(await self.stageCopy(path, as.name), as),
 
       /** Shares the open document as it is on screen, saved or not. */
       async shareDocument() {
-        const {banner, editor, page} = self.root;
-        await share(editor.document.outward, async path =>
-          page.receiveFile(await page.call('exportFile'), path),
-        ).catch(error => banner.showFailure('Couldn’t share', error));
+        const {banner, editor} = self.root;
+        const {outward} = editor.current;
+        try {
+          await editor.afterJobs();
+          await offer(await editor.workOn(stageDocument), outward);
+        } catch (error) {
+          banner.showFailure('Couldn’t share', error);
+        }
       },
     };
   });

@@ -36,21 +36,22 @@ export default store('Signature', {
     },
 
     /** Places it at the caret. */
-    async insert() {
-      const {editor, page} = self.root;
-      const box = boxOf(self.strokes);
-      const dataUrl = await page.call('drawSignature', {
-        path: pathOf(self.strokes),
-        box,
-        color: self.ink,
-        penWidth: PEN_WIDTH,
-      });
-      editor.run('insertPicture', {
-        dataUrl,
-        ...sizeOnPage(box),
-        description: 'Signature',
-      });
-    },
+    insert: () =>
+      self.root.editor.workOn(async () => {
+        const {editor, page} = self.root;
+        const box = boxOf(self.strokes);
+        const dataUrl = await page.call('drawSignature', {
+          path: pathOf(self.strokes),
+          box,
+          color: self.ink,
+          penWidth: PEN_WIDTH,
+        });
+        editor.run('insertPicture', {
+          dataUrl,
+          ...sizeOnPage(box),
+          description: 'Signature',
+        });
+      }),
 
     delete: flow(function* () {
       const isWanted = yield self.root.dialogs.confirm({

@@ -86,9 +86,7 @@ export default store('Writing', {pending: types.array(PendingSave)})
       async writeThroughPicker(path, as) {
         const {documents, files} = self.env.device;
         const hash = await files.hash(path);
-        const staged = await self.root.sharing.stage(as.name, copy =>
-          files.copy(path, copy),
-        );
+        const staged = await self.root.sharing.stageCopy(path, as.name);
         try {
           const saved = await documents.saveAs(staged.path, {
             ...as,
