@@ -19,7 +19,6 @@ export function createNavigator() {
     onReady: () => waiting?.(),
     show,
     showEditor: () => show('Editor'),
-    showHome: () => show('Home'),
     /** Goes back to the screen that the Editor was opened from. */
     leaveEditor() {
       waiting = null;

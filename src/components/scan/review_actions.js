@@ -8,7 +8,7 @@ import Row from '../layout/row';
 export default observer(function ReviewActions() {
   const {editor, scan} = useStore();
   const ending = {
-    disabled: !scan.has_text || scan.is_creating,
+    disabled: !scan.has_text || scan.is_finishing,
     style: styles.action,
   };
   return (

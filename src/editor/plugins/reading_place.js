@@ -19,6 +19,8 @@ export const readingPlace = session =>
         destroy() {
           report.cancel();
           window.removeEventListener('scroll', report);
+          // The next document does not begin where this one was left.
+          window.scrollTo(0, 0);
         },
       };
     },

@@ -16,7 +16,7 @@ import {useStore} from '../../stores/context';
 export default observer(function Editor({navigation}) {
   const {editor, find, markdownPreview, saving} = useStore();
 
-  usePreventRemove(editor.is_dirty || saving.is_saving, async ({data}) => {
+  usePreventRemove(editor.may_lose_work, async ({data}) => {
     if (await editor.confirmLeave()) {
       navigation.dispatch(data.action);
     }
