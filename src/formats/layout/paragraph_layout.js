@@ -4,6 +4,7 @@ import {paragraphMarkProps, runPropsOf} from '../document/runs';
 import {readProps} from '../docx/props';
 import {cascade, layersOf} from '../docx/styles/cascade';
 import {isOn} from '../xml/query';
+import {elementXml} from '../xml/write_xml';
 import {css} from './css';
 import {paragraphStyle} from './paragraph_style';
 import {runStyle} from './run_style';
@@ -65,6 +66,12 @@ export class ParagraphLayout {
       const level = styles.headingLevel(attrs.props);
       return {
         properties,
+        box:
+          properties['w:pBdr'] &&
+          [properties['w:pBdr'], properties['w:ind']]
+            .filter(Boolean)
+            .map(elementXml)
+            .join(),
         styleId: styles.paragraphStyle(attrs.props),
         attributes: {
           dir: isOn(properties['w:bidi']) ? 'rtl' : 'ltr',
@@ -104,16 +111,16 @@ export class ParagraphLayout {
 
   /** The HTML attributes for a paragraph, given the blocks on either side and its list label. */
   attributes(paragraph, {previous, next, label}) {
-    const {properties, styleId, attributes, style} = this.shared(
+    const {properties, styleId, box, attributes, style} = this.shared(
       paragraph.attrs,
     );
     const closesUpTo = block =>
       isOn(properties['w:contextualSpacing']) &&
       block?.isTextblock &&
       this.shared(block.attrs).styleId === styleId;
-    // Paragraphs with the same borders share one box.
+    // Paragraphs with the same borders and indents share one box.
     const sharesBoxWith = block =>
-      properties['w:pBdr'] && block?.attrs.props === paragraph.attrs.props;
+      box && block?.isTextblock && this.shared(block.attrs).box === box;
     const neighbourly = css({
       '--before': closesUpTo(previous) && '0',
       '--after': closesUpTo(next) && '0',
