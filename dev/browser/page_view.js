@@ -64,6 +64,8 @@ export function PageView({ref, html, onMessage, onTerminate}) {
   useImperativeHandle(ref, () => ({
     postMessage: message =>
       frame.current.contentWindow.postMessage(message, '*'),
+    // A frame gets the focus whenever its page asks for it.
+    requestFocus() {},
   }));
   useLayoutEffect(() => {
     const receive = ({source, data}) =>

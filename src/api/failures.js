@@ -36,9 +36,11 @@ function whenToRetry(retryAfter) {
 }
 
 /** The failure that an axios error stands for. */
-export function failureOf({code, response}) {
+export function failureOf({code, request, response}) {
   if (!response) {
-    return failure(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    // React Native on Android reports a timeout as a network error, with OkHttp's message.
+    const isLate = code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+    return failure(isLate ? 'timeout' : 'unreachable');
   }
   const {status, headers, data} = response;
   if (status === 400 && SAYS_TOO_LONG.test(JSON.stringify(data))) {

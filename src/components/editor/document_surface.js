@@ -9,7 +9,7 @@ import Loading from '../feedback/loading';
 
 /** The WebView that shows the document, connected to the Page store while it is mounted. */
 export default observer(function DocumentSurface() {
-  const {editor, page, recovery} = useStore();
+  const {editor, find, page, recovery} = useStore();
   const {PageView} = useDevice();
   const styles = useStyles();
   const theme = useTheme();
@@ -27,6 +27,13 @@ export default observer(function DocumentSurface() {
     );
     return () => subscription.remove();
   }, [recovery]);
+  // Find takes the system's focus, without which the page cannot raise Android's keyboard.
+  useEffect(() => {
+    if (editor.is_open && !find.is_open) {
+      view.current.requestFocus();
+    }
+  }, [editor.is_open, find.is_open]);
+
   // A file may be shared in while a sheet is open on the last one.
   useEffect(() => {
     if (editor.arriving) {

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {
   GestureDetector,
-  useNativeGesture,
+  GestureStateManager,
   usePinchGesture,
 } from 'react-native-gesture-handler';
 import Animated, {
@@ -15,6 +15,9 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useStore} from '../../stores/context';
 import {SPACE, themedStyles} from '../../theme';
 import Label from '../text/label';
+
+// On iOS a pinch is lost if the document begins to scroll first.
+const STARTS_AT_ONCE = Platform.OS === 'ios';
 
 function spanOf([first, second = first]) {
   'worklet';
@@ -33,18 +36,19 @@ export default function PinchZoom({children}) {
   const styles = useStyles();
   const opacity = useSharedValue(0);
   const firstSpan = useSharedValue(1);
-  const scrolling = useNativeGesture({});
   const pinching = usePinchGesture({
-    simultaneousWith: scrolling,
     onActivate: ({focalX, focalY}) => {
       'worklet';
       opacity.set(1);
       scheduleOnRN(beginPinch, focalX, focalY);
     },
     // The gesture's own scale leaves out how far the fingers moved before it was recognised.
-    onTouchesDown: ({allTouches}) => {
+    onTouchesDown: ({allTouches, handlerTag}) => {
       'worklet';
       firstSpan.set(spanOf(allTouches));
+      if (STARTS_AT_ONCE && allTouches.length === 2) {
+        GestureStateManager.activate(handlerTag);
+      }
     },
     onTouchesMove: ({allTouches}) => {
       'worklet';
@@ -63,14 +67,7 @@ export default function PinchZoom({children}) {
   return (
     <GestureDetector gesture={pinching} touchAction="pan-y" userSelect="auto">
       <View collapsable={false} style={styles.fill}>
-        <GestureDetector
-          gesture={scrolling}
-          touchAction="pan-y"
-          userSelect="auto">
-          <View collapsable={false} style={styles.fill}>
-            {children}
-          </View>
-        </GestureDetector>
+        {children}
         <Animated.View aria-hidden style={[styles.badge, fading]}>
           <Percent />
         </Animated.View>

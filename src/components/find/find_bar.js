@@ -25,7 +25,7 @@ export default observer(function FindBar() {
   useEffect(() => onBackPress(find.close), [find, onBackPress]);
 
   return (
-    <View role="search" style={styles.bar}>
+    <View accessibilityRole="search" style={styles.bar}>
       <Row style={styles.row}>
         <TextField
           {...AS_TYPED}
