@@ -7,7 +7,7 @@ export const connectToApp = calls =>
     on: receive =>
       window.addEventListener(
         'message',
-        // JSZip posts to this window too, to schedule its own work.
+        // What the page posts to itself is not from the app.
         ({data, source}) => source !== window && receive(data),
         true,
       ),

@@ -57,7 +57,7 @@ body {
 /* A character covers about 0.68 of its size squared, and a block ends with a short line. */
 .far {
   height: calc(
-    var(--blocks) * 18 * var(--pt) + var(--characters) * 82 / var(--room, 247) *
+    var(--blocks) * 18 * var(--pt) + var(--characters) * 82 / var(--room, 246) *
       var(--pt)
   );
 }

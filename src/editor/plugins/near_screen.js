@@ -1,5 +1,6 @@
 import sortedIndexBy from 'lodash-es/sortedIndexBy';
 import {Plugin, PluginKey} from 'prosemirror-state';
+import {SIZE_OF_SCREEN} from '../../formats/document/groups';
 import {rememberHeights} from '../view/box_view';
 import {Decorator} from '../view/decorator';
 import {isLongTable} from '../view/table_fit';
@@ -8,8 +9,7 @@ const key = new PluginKey('nearScreen');
 
 // See --pt in page.css.
 const PIXELS_PER_POINT = 1.45;
-const ROOM_ON_A_PHONE = 247;
-const FIRST_SCREEN = 2500;
+const ROOM_ON_A_PHONE = 246;
 
 export const drawnRange = state => key.getState(state);
 
@@ -112,13 +112,12 @@ export function drawNearScreen(view) {
 
 /** Tells the layout how many points of text fit across the screen. */
 export function measureRoom(view) {
-  const {style} = document.documentElement;
-  const zoom = style.getPropertyValue('--zoom') || 1;
+  const zoom = document.documentElement.style.getPropertyValue('--zoom') || 1;
   const room =
     Math.floor(view.dom.firstChild.clientWidth / PIXELS_PER_POINT / zoom) ||
     ROOM_ON_A_PHONE;
-  style.setProperty('--room', room);
   if (room !== key.getState(view.state).room) {
+    view.dom.style.setProperty('--room', room);
     view.dispatch(view.state.tr.setMeta(key, {room}));
   }
 }
@@ -152,13 +151,13 @@ export function nearScreen({styles}) {
   return new Plugin({
     key,
     state: {
-      init: () => ({from: 0, to: FIRST_SCREEN, room: ROOM_ON_A_PHONE}),
+      init: () => ({from: 0, to: SIZE_OF_SCREEN, room: ROOM_ON_A_PHONE}),
       apply: (tr, {from, to, room}) => ({
         from: tr.mapping.map(from, -1),
         // A long paste must not be drawn whole before the screen is looked at again.
         to: Math.min(
           tr.mapping.map(to, -1),
-          tr.mapping.map(from, -1) + to - from + FIRST_SCREEN,
+          tr.mapping.map(from, -1) + to - from + SIZE_OF_SCREEN,
         ),
         room,
         ...tr.getMeta(key),

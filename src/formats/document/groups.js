@@ -1,12 +1,14 @@
 import {nodes} from './schema';
 
 const BLOCKS_IN_GROUP = 64;
-const SIZE_OF_GROUP = 8000;
+const SIZE_OF_GROUP = 7000;
+export const SIZE_OF_SCREEN = 2000;
 
 /** Deals blocks into lists that are each cheap to draw. */
 export function dealBlocks(blocks) {
   const groups = [[]];
-  let size = 0;
+  // The first group is all that must be drawn to open a file, so it holds about one screen.
+  let size = SIZE_OF_GROUP - SIZE_OF_SCREEN;
   for (const block of blocks) {
     if (groups.at(-1).length === BLOCKS_IN_GROUP || size >= SIZE_OF_GROUP) {
       groups.push([]);

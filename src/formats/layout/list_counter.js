@@ -9,6 +9,9 @@ function bullet({element, text}) {
     .replace(/\p{Co}/gu, '•');
 }
 
+// So that typing in one row of a long table does not look into all the others.
+const itemHolders = new WeakMap();
+
 /** Counts list items as Word does, in document order and across whatever lies between them. */
 export class ListCounter {
   /** Starts from nothing, or carries on from where another counter stands. */
@@ -57,6 +60,19 @@ export class ListCounter {
       : level.text.replace(/%(\d)/g, numberAt);
   }
 
+  holdsItems(node) {
+    if (node.isTextblock) {
+      return Boolean(this.styles.listItem(node.attrs));
+    }
+    if (!itemHolders.has(node)) {
+      itemHolders.set(
+        node,
+        node.children.some(child => this.holdsItems(child)),
+      );
+    }
+    return itemHolders.get(node);
+  }
+
   /** Counts all paragraphs in a node or fragment, and gives their labels by paragraph. */
   labelsIn(parent) {
     const labels = new Map();
@@ -65,7 +81,7 @@ export class ListCounter {
       if (label) {
         labels.set(node, label);
       }
-      return !node.isTextblock;
+      return !node.isTextblock && this.holdsItems(node);
     });
     return labels;
   }

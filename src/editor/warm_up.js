@@ -1,0 +1,39 @@
+import JSZip from 'jszip';
+import {openDocx} from '../formats/docx/open_docx';
+import {TRANSITIONAL} from '../formats/xml/namespaces';
+import {typeText} from './commands/typing';
+import {Session} from './session';
+
+const PARAGRAPH =
+  '<w:p><w:pPr><w:pStyle w:val="Heading1"/></w:pPr><w:r><w:rPr><w:rFonts w:ascii="Calibri"/><w:color w:val="0F766E"/></w:rPr><w:t xml:space="preserve"> </w:t></w:r></w:p>';
+const TABLE = `<w:tbl><w:tr><w:tc>${PARAGRAPH}</w:tc></w:tr></w:tbl>`;
+
+const sample = () =>
+  new JSZip()
+    .file(
+      '_rels/.rels',
+      '<Relationships><Relationship Type="officeDocument" Target="main.xml"/></Relationships>',
+    )
+    .file(
+      'main.xml',
+      `<w:document xmlns:w="${TRANSITIONAL.w}"><w:body>${(PARAGRAPH.repeat(20) + TABLE).repeat(10)}</w:body></w:document>`,
+    )
+    .generateAsync({type: 'uint8array', compression: 'DEFLATE'});
+
+const USUAL_FONTS = [
+  '1em Carlito',
+  'bold 1em Carlito',
+  '1em Tinos',
+  '1em Arimo',
+];
+
+/** Opens, edits and saves a sample out of sight, so that the first real file finds the code compiled. */
+export async function warmUp() {
+  USUAL_FONTS.forEach(font => document.fonts.load(font));
+  const file = await openDocx(await sample());
+  const rehearsal = new Session(() => {});
+  rehearsal.show(file);
+  const {doc} = typeText(rehearsal.view.state.tr, ' ');
+  rehearsal.draw(null);
+  await file.save(doc);
+}
