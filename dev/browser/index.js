@@ -4,6 +4,7 @@ import {name} from '../../app.json';
 import {createApp} from '../../src';
 import {followBrowserBack} from './back_button';
 import {device} from './device';
+import './installed_pictures';
 import {Panel} from './panel';
 import {services} from './services';
 
