@@ -1,8 +1,8 @@
 import {when} from 'mobx';
 import {createQueue} from '../utils/queue';
-import {CANCEL} from './Dialogs';
 import {showInPage} from './show_in_page';
 import {store} from './store';
+import {askAboutUnsavedWork} from './tasks/unsaved_work';
 
 /** Which document is open, and what the page last said of it. Documents are EditSessions. */
 export default store('Editor')
@@ -40,6 +40,7 @@ export default store('Editor')
   .actions(self => {
     const inTurn = createQueue();
     const show = document => inTurn(() => showInPage(document));
+    let attemptsToLeave = 0;
 
     /** Unsaved work that the user did not discard stays, for Home to offer. */
     function letGo() {
@@ -127,32 +128,12 @@ export default store('Editor')
 
       afterJobs: () => when(() => self.jobs === 0),
 
-      /** Asks about unsaved work, if there is any. Resolves to whether the document may close. */
+      /** Resolves to whether the document may close. Of two ways out that overlap, the later wins. */
       async confirmLeave() {
-        const {dialogs, page, saving} = self.root;
-        await when(() => !self.is_busy);
-        const isDirty =
-          self.is_open &&
-          (!self.current.uri ||
-            (await page.call('hasChanges').catch(() => self.is_dirty)));
-        if (!isDirty) {
-          return true;
-        }
-        const choice = await dialogs.ask({
-          title: 'Unsaved changes',
-          message: `Do you want to keep your changes to “${self.document.name}”?`,
-          choices: [
-            {label: 'Save', value: 'save', kind: 'primary'},
-            {label: 'Discard', value: 'discard', kind: 'danger'},
-            CANCEL,
-          ],
-        });
-        if (choice === 'save') {
-          // More may have been typed while it saved.
-          return (await saving.save()) && self.confirmLeave();
-        }
+        const attempt = ++attemptsToLeave;
+        const choice = await askAboutUnsavedWork(self.root);
         self.update({may_discard: choice === 'discard'});
-        return self.may_discard;
+        return Boolean(choice) && attempt === attemptsToLeave;
       },
 
       close() {

@@ -36,10 +36,10 @@ test('a save waits for an edit that is on its way', async () => {
 });
 
 test('leaving waits until a converted copy is written', async () => {
-  const {root, user} = await launch();
+  const {device, root, user} = await launch();
   const bytes = fs.readFileSync('test/fixtures/letter.doc');
   await root.opening.openFile(user.has('Letter.doc', bytes));
-  const saveAs = jest.spyOn(root.editor.env.device.documents, 'saveAs');
+  const saveAs = jest.spyOn(device.documents, 'saveAs');
   const converting = root.converting.convert();
   await leave(root);
   expect(saveAs).toHaveBeenCalled();
@@ -67,6 +67,18 @@ test('a file that is shared in takes the place of the question that is up', asyn
   await arriving;
   expect(dialogs.current).toBeUndefined();
   expect(onScreen()).toBe('Next');
+});
+
+test('a file that is shared in during a save on the way out opens', async () => {
+  const {dialogs, editor, file, onDisk, opening, type, user} =
+    await launchWithLetter();
+  const next = user.has('Next.docx', await docx(p('Next')));
+  await type('!');
+  const leaving = editor.confirmLeave();
+  await answer({dialogs}, 'Save');
+  expect(await opening.receive(next)).toBe(true);
+  expect(await leaving).toBe(false);
+  expect(await onDisk(file)).toBe('Dear Asha!');
 });
 
 test('a restarted page gets the search and the reading place back', async () => {

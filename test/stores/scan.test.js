@@ -95,3 +95,8 @@ test('the text is there again after the app was ended', async () => {
   ({root} = await startStore({device: memoryDevice({disk: device.disk})}));
   expect(texts()).toEqual(['Pay up', 'by Friday.\n\nThank you.']);
 });
+
+test('a double tap on Create document makes one document', async () => {
+  await Promise.all([root.scan.createDocument(), root.scan.createDocument()]);
+  expect(root.recovery.sessions).toHaveLength(1);
+});
