@@ -6,10 +6,10 @@ import {
   marksFor,
 } from '../document/build';
 import {documentOf} from '../document/groups';
+import {isSafeLink} from '../document/links';
 
 const DEEPEST_HEADING = 3;
 const DEEPEST_LIST = 8;
-const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
 
 /** markdown-it's flat tokens as a tree of `{token, children}`. */
 function treeOf(tokens) {
@@ -35,7 +35,7 @@ const FORMATS = {
   s: () => ({strike: true}),
   a(token) {
     const href = token.attrGet('href');
-    return SAFE_LINK.test(href) && {href, underline: true, color: '0563C1'};
+    return isSafeLink(href) && {href, underline: true, color: '0563C1'};
   },
 };
 

@@ -1,4 +1,4 @@
-const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
+import {isSafeLink} from '../document/links';
 
 /** A link's address if a PDF may lead there, and null if not. */
-export const printableAddress = href => (SAFE_LINK.test(href) ? href : null);
+export const printableAddress = href => (isSafeLink(href) ? href : null);
