@@ -1,4 +1,8 @@
-import {STRICT, TRANSITIONAL} from '../../../src/formats/xml/namespaces';
+import {
+  COMMON,
+  STRICT,
+  TRANSITIONAL,
+} from '../../../src/formats/xml/namespaces';
 import {
   bookmark,
   docx,
@@ -127,5 +131,19 @@ test('a split keeps Word’s id on the first half and the section on the last', 
   );
   expect(await editing.after('One').enter().savedBody()).toBe(
     `<w:p w14:paraId="0A">${r('One')}</w:p>` + p('Two', '<w:sectPr/>'),
+  );
+});
+
+test('content split from a paragraph keeps the prefixes that the paragraph declared', async () => {
+  const declaration = `xmlns:w14="${COMMON.w14}"`;
+  const paragraph = text =>
+    `<w:p ${declaration}>${r(text, '<w14:ligatures w14:val="all"/>')}</w:p>`;
+  const editing = await editFile(
+    await withMainPart(
+      `<w:document xmlns:w="${TRANSITIONAL.w}"><w:body>${paragraph('OneTwo')}</w:body></w:document>`,
+    ),
+  );
+  expect(await editing.after('One').enter().savedBody()).toBe(
+    paragraph('One') + paragraph('Two'),
   );
 });

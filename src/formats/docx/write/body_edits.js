@@ -2,7 +2,7 @@ import {blocksOf} from '../../document/groups';
 import {nodes} from '../../document/schema';
 import {appending, insertion, removal} from '../../xml/splice';
 import {filledPlaceholders, placeAmong, rescueFrame} from './frame';
-import {declaringWordPrefix} from './word_prefix';
+import {declaringLocalPrefixes, declaringWordPrefix} from './prefixes';
 import {headEdits, writeNode} from './write_blocks';
 
 const startOf = node => node.attrs.sourceXmlRef?.[0];
@@ -29,7 +29,11 @@ class Differ {
 
   write(node, isNew) {
     this.written.push(node);
-    return declaringWordPrefix(writeNode(node, this.file, isNew), this.file);
+    const xml = declaringWordPrefix(
+      writeNode(node, this.file, isNew),
+      this.file,
+    );
+    return declaringLocalPrefixes(xml, this.file);
   }
 
   /**

@@ -4,7 +4,7 @@ import {appending, insertion, splice} from '../../xml/splice';
 import {tag} from '../../xml/write_xml';
 import {partOfKind, relationshipsPartOf} from '../relationships';
 import {successorOf} from '../schema_order';
-import {declaringWordPrefix} from './word_prefix';
+import {declaringWordPrefix} from './prefixes';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const WORD_TYPE =

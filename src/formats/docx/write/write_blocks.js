@@ -1,6 +1,6 @@
 import {parseXml} from '../../xml/parse_xml';
 import {tag} from '../../xml/write_xml';
-import {declaringWordPrefix} from './word_prefix';
+import {declaringWordPrefix} from './prefixes';
 import {writeParagraph} from './write_paragraph';
 
 const TAGS = {table: 'w:tbl', row: 'w:tr', cell: 'w:tc'};
