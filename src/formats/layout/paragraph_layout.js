@@ -79,6 +79,8 @@ export class ParagraphLayout {
         },
         style: css({
           ...runStyle({...run, ...ONLY_FOR_RUNS}, styles.theme),
+          '--reversed-bold': isOn(run['w:b']) && 'normal',
+          '--reversed-italic': isOn(run['w:i']) && 'normal',
           ...paragraphStyle(properties, styles.theme),
           ...this.labelStyle(attrs),
         }),

@@ -33,6 +33,12 @@ const UNDERLINES = [
 
 const toggle = (element, on, off) => element && (isOn(element) ? on : off);
 
+/** The paragraph says what the reverse of its own look is, if that is not `on`. */
+const reversible = (element, on) =>
+  element?.reverses
+    ? `var(--reversed-${on}, ${on})`
+    : toggle(element, on, 'normal');
+
 function decoration(run) {
   const underline = valueOf(run['w:u']) ?? 'none';
   return [
@@ -65,8 +71,8 @@ export function runStyle(run, theme) {
     ...(fontName && font(fontName)),
     '--size': pointsOf(valueOf(property('w:sz')), 2) || null,
     '--ink': color ? ink(color) : run['w:color'] && 'initial',
-    'font-weight': toggle(property('w:b'), 'bold', 'normal'),
-    'font-style': toggle(property('w:i'), 'italic', 'normal'),
+    'font-weight': reversible(property('w:b'), 'bold'),
+    'font-style': reversible(property('w:i'), 'italic'),
     'font-variant': toggle(run['w:smallCaps'], 'small-caps', 'normal'),
     'text-transform': toggle(run['w:caps'], 'uppercase', 'none'),
     'text-decoration-line': decoration(run),

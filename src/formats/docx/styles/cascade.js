@@ -1,4 +1,5 @@
-import {child} from '../../xml/query';
+import mapValues from 'lodash-es/mapValues';
+import {child, isOn} from '../../xml/query';
 import {byName} from '../props';
 
 // These are inherited piece by piece; any other property is replaced whole.
@@ -29,7 +30,20 @@ function mergeAttributes(inherited, own) {
   return {...attrs, ...own};
 }
 
+const TOGGLES = new Set(['w:b', 'w:bCs', 'w:i', 'w:iCs']);
+
+/** A character style's bold or italic reverses its paragraph's, so emphasis in a quote is upright. */
+export const reversing = properties =>
+  mapValues(properties, element =>
+    TOGGLES.has(element.name) && isOn(element)
+      ? {...element, reverses: true}
+      : element,
+  );
+
 function merge(inherited, own) {
+  if (own.reverses && isOn(inherited)) {
+    return {...inherited, attrs: {'w:val': '0'}};
+  }
   if (inherited && BY_ATTRIBUTE.has(own.name)) {
     return {...own, attrs: mergeAttributes(inherited.attrs, own.attrs)};
   }

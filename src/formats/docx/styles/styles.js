@@ -11,7 +11,7 @@ import {
 import {readProps} from '../props';
 import {pointsOf} from '../units';
 import {BUILT_IN_STYLES} from './built_in_styles';
-import {cascade, layersOf} from './cascade';
+import {cascade, layersOf, reversing} from './cascade';
 import {kindOfLevel, Numbering} from './numbering';
 import {Theme} from './theme';
 
@@ -82,7 +82,11 @@ export class Styles {
   /** What a run says for itself, through its character style or directly. */
   ownRun = memoize(props =>
     cascade([
-      ...layersOf(this.chain(valueOf(readProps(props)['w:rStyle'])), 'w:rPr'),
+      reversing(
+        cascade(
+          layersOf(this.chain(valueOf(readProps(props)['w:rStyle'])), 'w:rPr'),
+        ),
+      ),
       readProps(props),
     ]),
   );
