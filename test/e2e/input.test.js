@@ -99,6 +99,22 @@ test('a bookmark is never in the caret’s way', async () => {
   expect(await bodyOf(await phone.save())).toBe(p(r('ax') + bookmark('')));
 });
 
+test('the browser’s own deleting takes a whole word across a bookmark, and no hidden text', async () => {
+  const hidden = r('unseen', '<w:vanish/>');
+  const phone = await openBody(
+    p(r('ab') + hidden + r('cd')) + p(r('one tw') + bookmark('') + r('o.')),
+  );
+  await phone.select('cd', 'start');
+  await phone.keyboard.press('Backspace');
+  await phone.select('.', 'start');
+  await phone.keyboard.press(
+    process.platform === 'darwin' ? 'Alt+Backspace' : 'Control+Backspace',
+  );
+  expect(await bodyOf(await phone.save())).toBe(
+    p(r('a') + hidden + r('cd')) + p(r('one ') + bookmark('') + r('.')),
+  );
+});
+
 test('Enter that arrives as beforeinput alone acts as the key, and the caret stays above the keyboard', async () => {
   const phone = await openBody(numberedLines(80));
   await phone.select('Line 34.', 'end');
@@ -145,6 +161,16 @@ test('paste from the web and from Word keeps basic formatting and loads nothing'
   ).toEqual([2, 0, 'decimal', 'bullet']);
   expect(file.source).toContain(r('bold', '<w:b/><w:bCs/>') + r(' trap'));
   expect(requests).toEqual([]);
+});
+
+test('paste keeps a last space, and each cell in its column beside a merged one', async () => {
+  const phone = await openBody(p('end'));
+  await phone.select('end', 'start');
+  await paste(phone, {
+    'text/html':
+      '<table><tr><td rowspan="2">A</td><td>B</td></tr><tr><td>C</td></tr></table>The<span>&nbsp;</span>',
+  });
+  expect(await phone.paragraphs()).toEqual(['A', 'B', '', 'C', 'The end']);
 });
 
 test('an inserted photo is upright, scaled down and free of its metadata, and can be resized', async () => {

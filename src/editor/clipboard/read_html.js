@@ -4,21 +4,40 @@ import {
   buildTable,
   buildText,
 } from '../../formats/document/build';
+import {isSafeLink} from '../../formats/document/links';
 import {runPropsOf, withRunProps} from '../../formats/document/runs';
-import {marks, nodes} from '../../formats/document/schema';
+import {marks, nodes, schema} from '../../formats/document/schema';
 import {changeProps} from '../../formats/docx/props';
 import {runChanges} from '../../formats/docx/run_format';
 import {DEEPEST_LEVEL} from '../../formats/docx/styles/numbering';
 import {linkFormat} from '../commands/links';
 import {formatOf} from './html_format';
+import {gridOf} from './html_grid';
 
 const UNSEEN = /^(SCRIPT|STYLE|TEMPLATE|NOSCRIPT|IFRAME|OBJECT|TITLE|XML|svg)$/;
 const BLOCKS =
-  /^(P|DIV|H\d|LI|[OUD]L|D[DT]|PRE|BLOCKQUOTE|SECTION|ARTICLE|HEADER|FOOTER|FIG\w+|TR|HR)$/;
-const SAFE_LINK = /^(https?|mailto|tel):/i;
+  /^(P|DIV|H\d|LI|[OUD]L|D[DT]|PRE|BLOCKQUOTE|SECTION|ARTICLE|HEADER|FOOTER|FIG\w+|CAPTION|TR|HR)$/;
 const ALIGNMENTS = {center: 'center', right: 'right', justify: 'both'};
 
 const styleOf = element => element.getAttribute('style') ?? '';
+
+// HTML holds an empty paragraph open with this, and a space at either end of what was copied.
+const isSpacer = node => node.text === '\u00a0';
+
+/** A paragraph's content without the last break or space, which a browser would not show. */
+function asShown(inlines, isPreformatted) {
+  const last = inlines.at(-1);
+  const ending =
+    last.isText && !isPreformatted
+      ? buildText(last.text.replace(/ $/, ''), last.marks)
+      : [last].filter(node => node.type !== nodes.break);
+  const content = [...inlines.slice(0, -1), ...ending];
+  return content.every(isSpacer)
+    ? []
+    : content.map(node =>
+        isSpacer(node) ? schema.text(' ', node.marks) : node,
+      );
+}
 
 /** Reads pasted HTML into blocks. Pictures are left out, so nothing is ever fetched. */
 class HtmlReader {
@@ -54,17 +73,10 @@ class HtmlReader {
     this.inlines.push(...buildText(shown, this.marksFor(context.format)));
   }
 
-  endParagraph({look}) {
-    const last = this.inlines.pop();
-    if (last) {
-      const kept = last.isText
-        ? buildText(last.text.replace(/[ \u00a0]$/, ''), last.marks)
-        : [last];
+  endParagraph({look, isPreformatted}) {
+    if (this.inlines.length > 0) {
       this.blocks.push(
-        buildParagraph(
-          [...this.inlines, ...(last.type === nodes.break ? [] : kept)],
-          look,
-        ),
+        buildParagraph(asShown(this.inlines, isPreformatted), look),
       );
     }
     this.inlines = [];
@@ -96,13 +108,14 @@ class HtmlReader {
   }
 
   addTable(table, context) {
-    const cellsOf = cell => [
-      new HtmlReader(this.target).read(cell, {...context, look: {}}),
-      ...Array(Math.min(cell.colSpan, 20) - 1).fill([]),
-    ];
-    const rows = Array.from(table.rows, row =>
-      [...row.cells].flatMap(cellsOf),
-    ).filter(cells => cells.length > 0);
+    const blocksIn = cell =>
+      cell
+        ? new HtmlReader(this.target).read(cell, {...context, look: {}})
+        : [];
+    const rows = gridOf(table).map(cells => cells.map(blocksIn));
+    if (table.caption) {
+      this.add(table.caption, context);
+    }
     if (rows.length > 0) {
       // Word would join two tables that touch.
       this.blocks.push(
@@ -118,7 +131,7 @@ class HtmlReader {
     const {nodeName} = element;
     const href =
       nodeName === 'A' &&
-      SAFE_LINK.test(element.getAttribute('href')) &&
+      isSafeLink(element.getAttribute('href')) &&
       element.href;
     const isBlock = BLOCKS.test(nodeName) || nodeName === 'TABLE';
     const context = {

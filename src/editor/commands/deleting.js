@@ -5,36 +5,24 @@ import {
   isMarker,
   isSectionBreak,
 } from '../../formats/document/chips';
+import {fileOf} from '../plugins/opened_file';
 import {
   caretNear,
   clearSelection,
   deleteAround,
 } from '../transforms/delete_around';
 import {reasonFor, refuse} from '../transforms/guard';
+import {isPlaceholder} from '../transforms/placeholders';
+import {blockBeside, nodeBeside} from '../transforms/positions';
 import {command} from './edit_command';
-
-const nodeBeside = ($pos, direction) =>
-  direction < 0 ? $pos.nodeBefore : $pos.nodeAfter;
+import {outOfList} from './lists';
+import {changeParagraphs} from './paragraph_format';
 
 /** The position beyond any markers next to this one. To the user they are one place. */
 export function pastMarkers($pos, direction) {
   return isMarker(nodeBeside($pos, direction))
     ? pastMarkers($pos.doc.resolve($pos.pos + direction), direction)
     : $pos;
-}
-
-/** The block before or after a position's paragraph, and its near edge, across groups. */
-export function blockBeside($pos, direction) {
-  const edge = direction < 0 ? $pos.before() : $pos.after();
-  const node = nodeBeside($pos.doc.resolve(edge), direction);
-  const group =
-    !node && $pos.depth === 2 && $pos.doc.maybeChild($pos.index(0) + direction);
-  return group
-    ? {
-        node: direction < 0 ? group.lastChild : group.firstChild,
-        edge: edge + 2 * direction,
-      }
-    : {node, edge};
 }
 
 /** An empty paragraph may go, unless Word needs it after a table or a cell needs it last. */
@@ -59,7 +47,7 @@ function joinWithNeighbour(state, $pos, direction) {
   const obstacle =
     [node, $pos.parent].find(isLocked) ??
     [first.lastChild].find(isSectionBreak);
-  if (node.isTextblock && !obstacle) {
+  if (node.isTextblock && !obstacle && !isPlaceholder(node)) {
     const [from, to] = [$pos.pos, edge + direction].sort((a, b) => a - b);
     return deleteAround(tr, from, to);
   }
@@ -72,20 +60,34 @@ function joinWithNeighbour(state, $pos, direction) {
     : tr.setSelection(caretNear(tr.doc, edge, direction));
 }
 
+/** As in Word, Backspace at the start of a list item takes its bullet or number first. */
+function removeLabel(state) {
+  const {styles} = fileOf(state);
+  const {attrs} = state.selection.$from.parent;
+  return (
+    !attrs.lock &&
+    styles.listItem(attrs) &&
+    !styles.headingLevel(attrs.props) &&
+    changeParagraphs(state.tr, item => outOfList(item, styles))
+  );
+}
+
 /** Backspace or Delete. Within text it declines, so that the browser takes a whole grapheme. */
 const deleteToward = direction =>
   command((tr, state) => {
-    const {empty, $from} = tr.selection;
-    if (!empty) {
-      return clearSelection(tr).scrollIntoView();
+    if (clearSelection(tr).selectionSet) {
+      return tr.scrollIntoView();
     }
-    const $pos = pastMarkers($from, direction);
+    const $pos = pastMarkers(tr.selection.$from, direction);
     const node = nodeBeside($pos, direction);
     if (!$pos.parent.isTextblock || node?.isText) {
       return null;
     }
     if (!node) {
-      return joinWithNeighbour(state, $pos, direction).scrollIntoView();
+      return (
+        (direction < 0 && removeLabel(state)) ||
+        joinWithNeighbour(state, $pos, direction).scrollIntoView()
+      );
     }
     const beyond = $pos.pos + direction;
     return isChip(node)

@@ -6,7 +6,7 @@ import {childValue} from '../../formats/xml/query';
 import {tag} from '../../formats/xml/write_xml';
 import {fileOf} from '../plugins/opened_file';
 import {caretNear, clearSelection} from '../transforms/delete_around';
-import {blockBeside} from './deleting';
+import {blockBeside} from '../transforms/positions';
 import {command} from './edit_command';
 import {shiftItem} from './lists';
 import {changeParagraphs, withProps} from './paragraph_format';
@@ -34,13 +34,14 @@ function follower(paragraph, runProps, styles) {
   });
 }
 
-/** At the very start of a table that has no paragraph above it, there is no other way to get one. */
-function isAtTopOfTable($pos) {
+/** At an end of a table that has no paragraph beyond it, Enter is the only way to get one. */
+function isAtBareEndOfTable($pos, direction) {
   const depth = $pos.depth - 3;
+  const end =
+    depth > 0 && (direction < 0 ? $pos.start(depth) : $pos.end(depth));
   return (
-    depth > 0 &&
-    $pos.start(depth) + 3 === $pos.pos &&
-    !blockBeside($pos.doc.resolve($pos.start(depth)), -1).node?.isTextblock
+    end === $pos.pos + 3 * direction &&
+    !blockBeside($pos.doc.resolve(end), direction).node?.isTextblock
   );
 }
 
@@ -69,8 +70,14 @@ function enter(tr, styles) {
   if (isAtStart && isAtEnd && styles.listItem(paragraph.attrs)) {
     return changeParagraphs(tr, item => shiftItem(item, -1, styles));
   }
-  if (isAtTopOfTable($from)) {
+  if (isAtBareEndOfTable($from, -1)) {
     return openParagraphAt(tr, $from.before(-3));
+  }
+  if (paragraph.childCount === 0 && isAtBareEndOfTable($from, 1)) {
+    openParagraphAt(tr, $from.after(-3));
+    const isSpare =
+      !paragraph.attrs.sourceXmlRef && blockBeside($from, -1).node?.isTextblock;
+    return isSpare ? tr.delete($from.before(), $from.after()) : tr;
   }
   if (isAtStart && !isAtEnd) {
     return tr.insert($from.before(), freshCopy(paragraph));

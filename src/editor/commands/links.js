@@ -8,7 +8,7 @@ import {runChanges} from '../../formats/docx/run_format';
 import {fileOf} from '../plugins/opened_file';
 import {mapInlines, mapParagraphs} from '../transforms/map_range';
 import {undoStep} from './edit_command';
-import {insertInline} from './typing';
+import {insertInline, NO_LINK_FORMAT} from './typing';
 
 const linkOn = node => node && marks.link.isInSet(node.marks);
 
@@ -34,8 +34,6 @@ export function linkFormat(styles) {
   const style = styles.idNamed('hyperlink');
   return style ? {style} : {color: '0563C1', underline: true};
 }
-
-const NO_LINK_FORMAT = {style: null, color: null, underline: null};
 
 const formatted = (markSet, format) =>
   withRunProps(
@@ -75,7 +73,9 @@ export const setLink = ({href, text}) =>
       return remark(tr, range, markSet => link.addToSet(markSet), format);
     }
     if (existing) {
-      tr.setSelection(TextSelection.create(tr.doc, range.from, range.to));
+      tr.setSelection(
+        TextSelection.create(tr.doc, range.from, range.to),
+      ).setStoredMarks(tr.doc.nodeAt(range.from).marks);
     }
     return insertInline(tr, markSet =>
       buildText(text || href, formatted(link.addToSet(markSet), format)),

@@ -7,7 +7,7 @@ import {twipsOf} from '../../formats/docx/units';
 import {childValue} from '../../formats/xml/query';
 import {tag, valueTag} from '../../formats/xml/write_xml';
 import {fileOf} from '../plugins/opened_file';
-import {blockBeside} from './deleting';
+import {blockBeside, selectedText} from '../transforms/positions';
 import {undoStep} from './edit_command';
 import {
   changeParagraphs,
@@ -15,7 +15,6 @@ import {
   firstParagraph,
   withProps,
 } from './paragraph_format';
-import {selectedText} from './run_format';
 
 const INDENT_STEP = 720;
 const DEEPEST_INDENT = 8 * INDENT_STEP;

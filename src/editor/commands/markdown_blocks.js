@@ -2,9 +2,9 @@ import times from 'lodash-es/times';
 import {TextSelection} from 'prosemirror-state';
 import {buildParagraph} from '../../formats/document/build';
 import {inlinesOf} from '../../formats/text/inlines';
+import {selectedText} from '../transforms/positions';
 import {undoStep} from './edit_command';
 import {editLines, selectedLines} from './markdown_lines';
-import {selectedText} from './run_format';
 
 const PREFIX = /^((?: {0,3}> ?)*)(\s*)(?:(#{1,6}) |([-*+]) |(\d+[.)]) )?/;
 

@@ -4,7 +4,7 @@ import {StepMap} from 'prosemirror-transform';
 import {visibleText} from '../../formats/document/visible_text';
 import {paragraphsIn} from '../../formats/document/walk';
 import {inlinesOf} from '../../formats/text/inlines';
-import {selectedText} from './run_format';
+import {selectedText} from '../transforms/positions';
 
 /** A line's `text`, where it starts, and the selection's share of it as offsets. */
 const lineOf = (node, start, {from, to}) => ({

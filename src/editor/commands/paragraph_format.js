@@ -1,13 +1,15 @@
 import {isKept} from '../../formats/document/chips';
 import {withAttrs} from '../../formats/document/schema';
 import {changeProps, readProps} from '../../formats/docx/props';
+import {isSymbolFont} from '../../formats/docx/symbol_fonts';
 import {alignmentOf} from '../../formats/layout/paragraph_style';
 import {STRICT} from '../../formats/xml/namespaces';
 import {valueTag} from '../../formats/xml/write_xml';
 import {fileOf} from '../plugins/opened_file';
 import {mapParagraphs} from '../transforms/map_range';
+import {selectedText} from '../transforms/positions';
 import {undoStep} from './edit_command';
-import {changeRunProps, selectedText} from './run_format';
+import {changeRunProps} from './run_format';
 
 export const firstParagraph = state => selectedText(state).$from.parent;
 
@@ -69,11 +71,15 @@ export const align = alignment =>
 const NOT_FORMATTING =
   /^w:(lang|rtl|cs|noProof|vanish|webHidden|pStyle|numPr|bidi|rPr|\w+Change)$/;
 
+// In any other font, a Wingdings tick would be a letter.
+const isFormatting = ({name, attrs}) =>
+  !NOT_FORMATTING.test(name) && !isSymbolFont(attrs['w:ascii']);
+
 const removingFormats = props =>
   Object.fromEntries(
-    Object.keys(readProps(props))
-      .filter(name => !NOT_FORMATTING.test(name))
-      .map(name => [name, null]),
+    Object.values(readProps(props))
+      .filter(isFormatting)
+      .map(({name}) => [name, null]),
   );
 
 /** Takes direct formatting from the selected text, and from paragraphs that are selected whole. */

@@ -1,29 +1,20 @@
 import memoize from 'lodash-es/memoize';
-import {TextSelection} from 'prosemirror-state';
 import {isKept} from '../../formats/document/chips';
 import {runPropsOf, withRunProps} from '../../formats/document/runs';
 import {changeProps} from '../../formats/docx/props';
 import {runChanges} from '../../formats/docx/run_format';
 import {fileOf} from '../plugins/opened_file';
 import {mapInlines, mapParagraphs} from '../transforms/map_range';
+import {selectedText} from '../transforms/positions';
 import {undoStep} from './edit_command';
 import {typingMarks} from './typing';
 
-/** The selection with both ends in paragraphs, which Select all's are not. */
-export const selectedText = ({selection}) =>
-  selection instanceof TextSelection
-    ? selection
-    : TextSelection.between(selection.$from, selection.$to);
-
 /** How the text at the caret, or the first of the selection, is formatted. */
-export function formatAtSelection(state) {
-  const selection = selectedText(state);
-  const markSet = typingMarks({selection, storedMarks: state.storedMarks});
-  return fileOf(state).styles.runFormat(
-    selection.$from.parent.attrs.props,
-    runPropsOf(markSet),
+export const formatAtSelection = state =>
+  fileOf(state).styles.runFormat(
+    selectedText(state).$from.parent.attrs.props,
+    runPropsOf(typingMarks(state)),
   );
-}
 
 /** Passes the selection's run props, or the caret's, through `change(props, paragraphProps)`. */
 export function changeRunProps(tr, change) {

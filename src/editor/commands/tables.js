@@ -7,12 +7,8 @@ import {TWIPS_PER_POINT} from '../../formats/docx/units';
 import {caretNear, deleteAround} from '../transforms/delete_around';
 import {changeTo} from '../transforms/difference';
 import {refuse} from '../transforms/guard';
-import {
-  withColumn,
-  withoutColumn,
-  withoutRow,
-  withRow,
-} from '../transforms/table_shape';
+import {withColumn, withoutColumn} from '../transforms/table_columns';
+import {withoutRow, withRow} from '../transforms/table_rows';
 import {undoStep} from './edit_command';
 import {insertBlocks} from './insert_blocks';
 import {widthAvailable} from './pictures';

@@ -7,7 +7,12 @@ import {
 } from '../../formats/document/runs';
 import {marks} from '../../formats/document/schema';
 import {changeProps, withoutRevisions} from '../../formats/docx/props';
-import {clearSelection, deleteAround} from '../transforms/delete_around';
+import {runChanges} from '../../formats/docx/run_format';
+import {clearSelection} from '../transforms/delete_around';
+import {isPlaceholder} from '../transforms/placeholders';
+import {selectedText} from '../transforms/positions';
+
+export const NO_LINK_FORMAT = {style: null, color: null, underline: null};
 
 /** The text whose look carries on at a place: that before a caret, or a range's first. */
 function nearestText({$from, empty}) {
@@ -22,13 +27,14 @@ function nearestText({$from, empty}) {
 }
 
 /** The marks that text typed now would have. Takes a state or a transaction. */
-export function typingMarks({selection, storedMarks}) {
+export function typingMarks(state) {
+  if (state.storedMarks) {
+    return state.storedMarks;
+  }
+  const selection = selectedText(state);
   const {$from} = selection;
   const paragraph = $from.parent;
-  if (storedMarks || !paragraph.isTextblock) {
-    return storedMarks ?? Mark.none;
-  }
-  if (paragraph.attrs.placeholder !== null) {
+  if (isPlaceholder(paragraph)) {
     return withRunProps(Mark.none, paragraph.attrs.placeholder);
   }
   const text = nearestText(selection);
@@ -39,26 +45,21 @@ export function typingMarks({selection, storedMarks}) {
   const props = text
     ? runPropsOf(text.marks)
     : paragraphMarkProps(paragraph.attrs.props);
+  const leavesLink =
+    text && marks.link.isInSet(text.marks) && !marks.link.isInSet(around);
   return withRunProps(
     run ? run.addToSet(around) : marks.run.removeFromSet(around),
-    changeProps('w:rPr', withoutRevisions(props), {'w:vanish': null}),
+    changeProps('w:rPr', withoutRevisions(props), {
+      'w:vanish': null,
+      ...(leavesLink && runChanges(NO_LINK_FORMAT)),
+    }),
   );
-}
-
-/** Makes room for new content: deletes the selection, and a placeholder that it is in. */
-export function makeRoom(tr) {
-  const {$from} = clearSelection(tr).selection;
-  if ($from.parent.isTextblock && $from.parent.attrs.placeholder !== null) {
-    deleteAround(tr, $from.start(), $from.end());
-    tr.setNodeAttribute($from.before(), 'placeholder', null);
-  }
-  return tr;
 }
 
 /** Puts inline nodes in place of the selection. `build` gets the marks for typed text. */
 export function insertInline(tr, build) {
   const content = build(typingMarks(tr));
-  return makeRoom(tr).insert(tr.selection.from, content).scrollIntoView();
+  return clearSelection(tr).insert(tr.selection.from, content).scrollIntoView();
 }
 
 export const typeText = (tr, text) =>

@@ -49,6 +49,11 @@
   text-indent: 0;
 }
 
+/* ProseMirror's spacer after a marker would count as a letter, and split the word for a keyboard. */
+.ProseMirror [hidden] + img.ProseMirror-separator {
+  display: none !important;
+}
+
 .link {
   cursor: pointer;
 }

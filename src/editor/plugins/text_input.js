@@ -4,7 +4,8 @@ import {deleteBackward, deleteForward} from '../commands/deleting';
 import {command} from '../commands/edit_command';
 import {splitParagraph} from '../commands/enter';
 import {insertLines} from '../commands/insert_blocks';
-import {makeRoom, typeText, typingMarks} from '../commands/typing';
+import {typeText, typingMarks} from '../commands/typing';
+import {clearSelection} from '../transforms/delete_around';
 
 function handleTextInput(view, from, to, text, asTyped) {
   const {tr, selection, storedMarks} = view.state;
@@ -29,9 +30,9 @@ function handleTextInput(view, from, to, text, asTyped) {
 
 /** A composition must begin where there is nothing left to replace, or it would be cut short. */
 function compositionstart({state, dispatch}) {
-  const {empty, $from} = state.selection;
-  if (!empty || $from.parent.attrs.placeholder !== null) {
-    dispatch(makeRoom(state.tr).setStoredMarks(typingMarks(state)));
+  const tr = clearSelection(state.tr);
+  if (tr.selectionSet) {
+    dispatch(tr.setStoredMarks(typingMarks(state)));
   }
 }
 

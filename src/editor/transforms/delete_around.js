@@ -7,10 +7,10 @@ import {
   isMarker,
   isSectionBreak,
 } from '../../formats/document/chips';
-import {groupsOf} from '../../formats/document/groups';
-import {nodes} from '../../formats/document/schema';
+import {nodes, withAttrs} from '../../formats/document/schema';
 import {findAll} from '../../formats/document/walk';
 import {changeTo} from './difference';
+import {isPlaceholder, pastPlaceholder} from './placeholders';
 
 /** Gathers what is left of some blocks, and joins the paragraphs among them. */
 class Remains {
@@ -21,6 +21,10 @@ class Remains {
   join(paragraph, inlines) {
     this.joined ??= paragraph;
     this.inlines.push(...inlines);
+  }
+
+  wouldLeaveControl({attrs: {wrapper}}) {
+    return wrapper && this.joined && this.joined.attrs.wrapper !== wrapper;
   }
 
   endParagraph() {
@@ -59,7 +63,9 @@ const inlinesLeft = ({content}, from, to) => [
 /** A table, row or cell with its shape intact and its content in the range deleted. */
 function emptied(node, from, to) {
   if (node.type === nodes.cell) {
-    return node.copy(Fragment.fromArray(blocksLeft(node.children, from, to)));
+    return node.copy(
+      Fragment.fromArray(blocksLeft(node.children, from, to, node.lastChild)),
+    );
   }
   const children = [];
   eachOverlap(node.children, from, to, (child, range) =>
@@ -68,7 +74,7 @@ function emptied(node, from, to) {
   return node.copy(Fragment.fromArray(children));
 }
 
-function blocksLeft(blocks, from, to) {
+function blocksLeft(blocks, from, to, lastOfCell) {
   const remains = new Remains();
   eachOverlap(blocks, from, to, (block, range) => {
     const [start, end] = range || [];
@@ -76,12 +82,16 @@ function blocksLeft(blocks, from, to) {
     if (!range || isLocked(block)) {
       remains.keep(block);
     } else if (block.isTextblock) {
+      // Word requires a paragraph at the end of a cell, so a control there cannot be left empty.
+      if (block === lastOfCell && remains.wouldLeaveControl(block)) {
+        remains.endParagraph();
+      }
       // As in Word, a paragraph that is deleted whole does not pass its look to the next.
       if (remains.inlines.every(isMarker) && start < 0 && end < size) {
         remains.joined = null;
       }
       remains.join(
-        block,
+        withAttrs(block, {placeholder: null}),
         inlinesLeft(block, Math.max(start, 0), Math.min(end, size)),
       );
       if (isSectionBreak(block.lastChild)) {
@@ -105,10 +115,12 @@ function blocksLeft(blocks, from, to) {
 
 /**
  * Deletes a range, all but what must be kept, and puts the caret where it began.
- * It takes no notice of where groups begin and end.
+ * A placeholder goes whole. The groups that the range touches become one.
  */
-export function deleteAround(tr, from, to) {
+export function deleteAround(tr, rangeStart, rangeEnd) {
   const {doc} = tr;
+  const from = pastPlaceholder(doc.resolve(rangeStart), -1);
+  const to = pastPlaceholder(doc.resolve(rangeEnd), 1);
   const first = doc.resolve(from).index(0);
   const last = doc.resolve(to).indexAfter(0);
   const touched = doc.children.slice(first, last);
@@ -121,9 +133,7 @@ export function deleteAround(tr, from, to) {
   );
   const groups = [
     ...doc.children.slice(0, first),
-    ...(touched.length > 2
-      ? groupsOf(blocks)
-      : [nodes.group.create(null, blocks)]),
+    nodes.group.create(null, blocks),
     ...doc.children.slice(last),
   ];
   changeTo(tr, doc.copy(Fragment.fromArray(groups)));
@@ -138,8 +148,8 @@ export function caretNear(doc, pos, direction = 1) {
         Selection.findFrom($pos, -direction, true));
 }
 
-/** Deletes what is selected, if anything is, so that a caret in a paragraph remains. */
+/** Deletes what is selected, or the placeholder at the caret, so that a caret in a paragraph remains. */
 export const clearSelection = tr =>
-  tr.selection.empty
+  tr.selection.empty && !isPlaceholder(tr.selection.$from.parent)
     ? tr
     : deleteAround(tr, tr.selection.from, tr.selection.to);

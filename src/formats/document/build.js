@@ -1,6 +1,7 @@
 import {customAlphabet} from 'nanoid/non-secure';
 import {changeProps, withoutRevisions} from '../docx/props';
 import {runChanges} from '../docx/run_format';
+import {MOST_CELLS} from '../docx/table_grid';
 import {tag, valueTag, xmlSafe} from '../xml/write_xml';
 import {withRunProps} from './runs';
 import {marks, nodes, schema} from './schema';
@@ -73,18 +74,26 @@ export const buildCell = (blocks, props) =>
     blocks.at(-1)?.isTextblock ? blocks : [...blocks, buildParagraph()],
   );
 
-/** A ruled table of equal columns. `rows[r][c]` is a cell's blocks; `width` is in twips. */
+/**
+ * A ruled table of equal columns. `rows[r][c]` is a cell's blocks; `width` is in twips.
+ * Cells beyond the most that Word allows share the last one.
+ */
 export function buildTable(rows, width = 9000) {
-  const columns = Math.max(...rows.map(cells => cells.length));
+  const columns = Math.min(
+    Math.max(...rows.map(cells => cells.length)),
+    MOST_CELLS,
+  );
   const grid = Array(columns).fill(Math.floor(width / columns));
   const cellProps = tag('w:tcW', {'w:w': grid[0], 'w:type': 'dxa'});
   const props =
     tag('w:tblW', {'w:w': 5000, 'w:type': 'pct'}) +
     tag('w:tblBorders', {}, GRID_LINES);
+  const blocksAt = (cells, column) =>
+    cells.slice(column, column + 1 < columns ? column + 1 : undefined).flat();
   const buildRow = cells =>
     nodes.row.create(
       null,
-      grid.map((_, column) => buildCell(cells[column] ?? [], cellProps)),
+      grid.map((_, column) => buildCell(blocksAt(cells, column), cellProps)),
     );
   return nodes.table.create({props, grid}, rows.map(buildRow));
 }

@@ -2,7 +2,9 @@ import clamp from 'lodash-es/clamp';
 import {valueOf} from '../xml/query';
 import {readProps} from './props';
 
-// Word allows 63 cells in a row, but rows that do not line up make a finer grid.
+// Word calls a file corrupt if a row has more.
+export const MOST_CELLS = 63;
+// Rows that do not line up make a finer grid.
 const MOST_COLUMNS = 1000;
 
 /** A count of grid columns in some props, such as w:gridSpan. */

@@ -121,3 +121,26 @@ test('a picture is stored once however often it is used, and is no wider than th
     height: 50,
   });
 });
+
+test('Clear formatting leaves a symbol its font', async () => {
+  const font = '<w:rFonts w:ascii="Wingdings"/>';
+  const editing = await edit(p(r('ü', `${font}<w:b/>`)));
+  expect(await editing.selectAll().run('clearFormatting').savedBody()).toBe(
+    p(r('ü', font)),
+  );
+});
+
+test('an italic character style is upright in an italic paragraph style', async () => {
+  const italic = '<w:rPr><w:i/></w:rPr>';
+  const {file} = await edit(p(), {
+    styles:
+      style('Quote', italic) + style('Emphasis', italic, {type: 'character'}),
+  });
+  const isItalic = (...props) => file.styles.runFormat(...props).italic;
+  const emphasis = '<w:rStyle w:val="Emphasis"/>';
+  expect([
+    isItalic('', emphasis),
+    isItalic(styled('Quote'), emphasis),
+    isItalic(styled('Quote'), `${emphasis}<w:i/>`),
+  ]).toEqual([true, false, true]);
+});

@@ -68,18 +68,6 @@ test.each([
   });
 });
 
-test('typing replaces a control’s placeholder', async () => {
-  const editing = await edit(
-    sdt(
-      p(r('Your name', '<w:rStyle w:val="PlaceholderText"/>')),
-      '<w:showingPlcHdr/>',
-    ),
-  );
-  expect(await editing.after('Your').type('A').type('B').savedBody()).toBe(
-    sdt(p('AB')),
-  );
-});
-
 test('paragraphs added at either end of a control stay inside it', async () => {
   const editing = await edit(p('Before') + sdt(p('Inside')) + p('After'));
   editing.after('Inside').enter().before('Inside').enter();

@@ -1,3 +1,8 @@
+import {
+  buildParagraph,
+  buildTable,
+  buildText,
+} from '../../../src/formats/document/build';
 import {slotsOf} from '../../../src/formats/docx/table_grid';
 import {field, p, tbl, tc, tr} from '../../support/docx';
 import {edit, editFile} from '../../support/editing';
@@ -68,4 +73,15 @@ test('Enter at the top of a table that starts the document opens a paragraph abo
   expect(await editing.before('Wide').enter().type('Title').savedBody()).toBe(
     p('Title') + MERGED,
   );
+});
+
+test('a table gets no more than the 63 columns that Word allows, and loses no text', () => {
+  const cells = Array.from({length: 65}, (_, index) => [
+    buildParagraph(buildText(`${index + 1};`)),
+  ]);
+  const row = buildTable([cells]).firstChild;
+  expect([row.childCount, row.lastChild.textContent]).toEqual([
+    63,
+    '63;64;65;',
+  ]);
 });

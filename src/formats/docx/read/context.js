@@ -1,13 +1,20 @@
 import {attributesXml, contentXml} from '../../xml/write_xml';
+import {Styles} from '../styles/styles';
 
 /** What the readers of one part share. Text boxes need `readBlocks` from within a run. */
-export function createContext(source, relationships, readBlocks) {
+export function createContext(
+  source,
+  relationships,
+  readBlocks,
+  styles = new Styles(),
+) {
   const knownProps = new Map();
   let paragraphCount = 0;
   return {
     source,
     relationships,
     readBlocks,
+    styles,
     knownRuns: new Map(),
     noteCounts: {footnote: 0, endnote: 0, comment: 0},
     // The complex fields that are open here, outermost first. They can span paragraphs.

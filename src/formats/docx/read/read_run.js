@@ -1,6 +1,6 @@
 import {Mark} from 'prosemirror-model';
 import {marks, nodes, schema} from '../../document/schema';
-import {child, descendants, isTrue} from '../../xml/query';
+import {child, descendants, isOn, isTrue} from '../../xml/query';
 import {elementXml, escapeText, tag} from '../../xml/write_xml';
 import {fromSymbolFont, isSymbolFont} from '../symbol_fonts';
 import {asShown, attributesOf, rangeOf} from './context';
@@ -102,7 +102,7 @@ const HANDLERS = {
 };
 
 /** What a run's own tag and props come to. Runs that are alike share the answer. */
-function describeRun(run, {propsOf, knownRuns}) {
+function describeRun(run, {propsOf, knownRuns, styles}) {
   const settings = child(run, 'w:rPr');
   const props = propsOf(settings);
   const attributes = attributesOf(run, settings);
@@ -112,17 +112,20 @@ function describeRun(run, {propsOf, knownRuns}) {
     knownRuns.set(key, {
       ownMarks: key ? [marks.run.create({props, attributes})] : Mark.none,
       symbolFont: isSymbolFont(font) && font,
+      isHidden: isOn(styles.ownRun(props)['w:vanish']),
     });
   }
   return knownRuns.get(key);
 }
 
 export function readRun(run, around, context) {
-  const {ownMarks, symbolFont} = describeRun(run, context);
+  const {ownMarks, symbolFont, isHidden} = describeRun(run, context);
   const markSet = around.length > 0 ? [...around, ...ownMarks] : ownMarks;
   const content = [];
   for (const element of run.children) {
-    const node = (HANDLERS[element.name] ?? marker)(element, context);
+    const read = (HANDLERS[element.name] ?? marker)(element, context);
+    // Nobody can mean to delete what they cannot see, so hidden content is a marker.
+    const node = read && isHidden ? marker(element) : read;
     if (node && !context.fields.includes('instruction')) {
       const pieces =
         symbolFont && node.isText ? asSymbols(node.text, symbolFont) : [node];
