@@ -10,7 +10,7 @@ export default function Icon({name, size = 22, color = 'text'}) {
   const [symbol, Outline] = ICONS[name];
   return (
     <View aria-hidden>
-      {SystemSymbol ? (
+      {SystemSymbol && symbol ? (
         <SystemSymbol name={symbol} color={tint} size={size} />
       ) : (
         <Outline color={tint} size={size} strokeWidth={1.9} />

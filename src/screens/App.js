@@ -5,8 +5,10 @@ import {SheetProvider} from 'react-native-actions-sheet';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import DialogHost from '../components/feedback/dialog_host';
+import ErrorBoundary from '../components/feedback/error_boundary';
 import '../components/sheets/sheets';
 import {useTheme} from '../theme';
+import Failure from './failure/Failure';
 import MainStack from './stacks/MainStack';
 
 const navigationTheme = ({dark, colors}) => ({
@@ -28,17 +30,19 @@ export default function App({navigator}) {
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
         <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-        <NavigationContainer
-          ref={navigator.ref}
-          onReady={navigator.onReady}
-          documentTitle={{enabled: false}}
-          theme={useMemo(() => navigationTheme(theme), [theme])}>
-          <DialogHost>
-            <SheetProvider>
-              <MainStack />
-            </SheetProvider>
-          </DialogHost>
-        </NavigationContainer>
+        <ErrorBoundary Fallback={Failure}>
+          <NavigationContainer
+            ref={navigator.ref}
+            onReady={navigator.onReady}
+            documentTitle={{enabled: false}}
+            theme={useMemo(() => navigationTheme(theme), [theme])}>
+            <DialogHost>
+              <SheetProvider>
+                <MainStack />
+              </SheetProvider>
+            </DialogHost>
+          </NavigationContainer>
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,14 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Baseline from 'lucide-react-native/icons/baseline';
 import Bold from 'lucide-react-native/icons/bold';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
+import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,7 +16,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Code from 'lucide-react-native/icons/code';
-import Copy from 'lucide-react-native/icons/copy';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -21,6 +24,9 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Heading1 from 'lucide-react-native/icons/heading-1';
+import Heading2 from 'lucide-react-native/icons/heading-2';
+import Heading3 from 'lucide-react-native/icons/heading-3';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
@@ -61,9 +67,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 
-/** Each icon as an SF Symbol for iOS, and as an outline for everywhere else. */
+/** Each icon as an SF Symbol for iOS, where Apple has one, and as an outline for everywhere else. */
 export const ICONS = {
+  above: ['arrow.up.to.line', ArrowUpToLine],
   add: ['plus', Plus],
+  after: ['arrow.right.to.line', ArrowRightToLine],
   alert: ['exclamationmark.circle', CircleAlert],
   align_center: ['text.aligncenter', TextAlignCenter],
   align_justify: ['text.justify', TextAlignJustify],
@@ -71,23 +79,26 @@ export const ICONS = {
   align_right: ['text.alignright', TextAlignEnd],
   assistant: ['sparkles', Sparkles],
   back: ['chevron.left', ArrowLeft],
+  before: ['arrow.left.to.line', ArrowLeftToLine],
+  below: ['arrow.down.to.line', ArrowDownToLine],
   bold: ['bold', Bold],
   bulleted_list: ['list.bullet', List],
-  calendar: ['calendar', Calendar],
   camera: ['camera', Camera],
   check: ['checkmark', Check],
-  clear_format: ['textformat', RemoveFormatting],
+  clear_format: [null, RemoveFormatting],
   close: ['xmark', X],
   cloud: ['cloud', Cloud],
   code: ['chevron.left.forwardslash.chevron.right', Code],
   comment: ['text.bubble', MessageSquareText],
-  copy: ['doc.on.doc', Copy],
   device: ['iphone', Smartphone],
   document: ['doc.text', FileText],
   down: ['chevron.down', ChevronDown],
   edit: ['pencil', Pencil],
   flag: ['flag', Flag],
   forward: ['chevron.right', ChevronRight],
+  heading_1: [null, Heading1],
+  heading_2: [null, Heading2],
+  heading_3: [null, Heading3],
   hide_keyboard: ['keyboard.chevron.compact.down', KeyboardOff],
   highlight: ['highlighter', Highlighter],
   image: ['photo', Image],
@@ -97,6 +108,7 @@ export const ICONS = {
   line_break: ['return', CornerDownLeft],
   link: ['link', Link],
   lock: ['lock', Lock],
+  match_case: ['textformat', CaseSensitive],
   minus: ['minus', Minus],
   more: ['ellipsis.circle', EllipsisVertical],
   new_document: ['doc.badge.plus', FilePlus],

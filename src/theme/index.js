@@ -2,7 +2,7 @@ import memoize from 'lodash-es/memoize';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {DARK, LIGHT} from './colors';
 
-export {COLUMN, RADIUS, SPACE, TARGET, TYPE} from './metrics';
+export * from './metrics';
 
 const THEMES = {
   light: {dark: false, colors: LIGHT},

@@ -1,10 +1,8 @@
-import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
 import {SPACE} from '../../theme';
+import {SHORT_SCREEN} from '../layout/use_sideways';
 import Sheet from '../sheets/sheet';
 import AllowanceLine from './allowance_line';
 import ObstacleNotice from './obstacle_notice';
@@ -14,28 +12,18 @@ import PanelFooter from './panel_footer';
 import TabBar from './tab_bar';
 import {useScrollToNews} from './use_scroll_to_news';
 
-// On a phone on its side the tabs scroll too, to leave room for answers and the keyboard.
-const SHORT_SCREEN = 480;
-
 export default observer(function AssistantSheet() {
-  const {assistant, editor} = useStore();
+  const {assistant} = useStore();
   const {tab, obstacle, latest} = assistant;
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const {height, fontScale} = useWindowDimensions();
+  // On a phone on its side, or with large text, the tabs scroll too, to leave room for answers.
+  const isShort = height / fontScale < SHORT_SCREEN;
+  const canRun = !assistant.needs_converting && !assistant.needs_cloud;
   const isChat = tab === 'ask';
   const {id, status} = latest?.request ?? {};
   const scrollProps = useScrollToNews(
     [tab, obstacle, id, status].join(),
     isChat,
-  );
-
-  // Another app can hand a file over while the panel is open.
-  useEffect(
-    () =>
-      reaction(
-        () => editor.document,
-        () => SheetManager.hide('assistant'),
-      ),
-    [editor],
   );
 
   const top = (
@@ -56,11 +44,11 @@ export default observer(function AssistantSheet() {
   );
   return (
     <Sheet
-      tall
+      height={isShort ? '100%' : '88%'}
       title="AI assistant"
       scrollProps={scrollProps}
       header={!isShort && <View style={styles.header}>{top}</View>}
-      footer={<PanelFooter />}>
+      footer={canRun && <PanelFooter />}>
       {isShort && top}
       {!isChat && notice}
       <PanelContent />

@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react';
 import {SheetManager} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
-import Button from '../controls/button';
 import EmptyState from '../feedback/empty_state';
 import ExchangeView from './exchange_view';
 import RewriteOptions from './rewrite_options';
@@ -19,9 +18,9 @@ export default observer(function PanelContent() {
       <EmptyState
         icon="lock"
         title="A .doc file can’t be changed"
-        message="Make an editable copy first. The original stays as it is.">
-        <Button kind="primary" label="Convert" onPress={convert} />
-      </EmptyState>
+        message="Make an editable copy first. The original stays as it is."
+        action={{label: 'Convert', onPress: convert}}
+      />
     );
   }
   if (assistant.needs_cloud) {

@@ -3,15 +3,15 @@ import {useStore} from '../../stores/context';
 import {TARGET, themedStyles} from '../../theme';
 import IconButton from '../controls/icon_button';
 import TextField from '../controls/text_field';
-import Row from '../layout/row';
+import ActionBar from '../layout/action_bar';
 import {TABS} from './tabs';
 
-export default observer(function QuestionField({style}) {
+export default observer(function QuestionField() {
   const {assistant} = useStore();
   const styles = useStyles();
   const send = () => assistant.run();
   return (
-    <Row style={style}>
+    <ActionBar>
       <TextField
         bare
         label="Question"
@@ -30,7 +30,7 @@ export default observer(function QuestionField({style}) {
         onPress={send}
         style={styles.send}
       />
-    </Row>
+    </ActionBar>
   );
 });
 

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {memo} from 'react';
-import {Text} from 'react-native';
 import {RADIUS, SPACE, themedStyles} from '../../theme';
+import ChangedText from '../text/changed_text';
 import Label from '../text/label';
 import CheckRow from './check_row';
 
@@ -11,49 +11,46 @@ const PROBLEMS = {
 };
 
 /** Text in `parts`, of which every second one stands out. */
-const marked = (parts, style) =>
+const marked = (parts, change) =>
   parts.map((part, index) =>
     index % 2 === 0 ? (
       part
     ) : (
-      <Text key={index} style={style}>
+      <ChangedText key={index} change={change}>
         {part}
-      </Text>
+      </ChangedText>
     ),
   );
 
-const Correction = memo(({lead, before, after, tail, reason}) => {
-  const styles = useStyles();
-  return (
-    <>
-      <Label>
-        {lead}
-        <Text style={styles.removed}>{before.join('')}</Text>
-        {' → '}
-        <Text style={styles.added}>{after.join('')}</Text>
-        {tail}
-      </Label>
-      <Label type="caption" color="quiet">
-        {reason}
-      </Label>
-    </>
-  );
-});
+const Correction = memo(({lead, before, after, tail, reason}) => (
+  <>
+    <Label>
+      {lead}
+      <ChangedText change="removed">{before.join('')}</ChangedText>
+      {' → '}
+      <ChangedText change="added">{after.join('')}</ChangedText>
+      {tail}
+    </Label>
+    <Label type="caption" color="quiet">
+      {reason}
+    </Label>
+  </>
+));
 
 const Rewrite = memo(({before, after}) => {
   const styles = useStyles();
   return (
     <>
-      <Label type="caption" color="quiet" style={styles.side}>
+      <Label type="tag" color="quiet">
         Before
       </Label>
       <Label type="detail" color="quiet" style={styles.before}>
-        {marked(before, styles.removed)}
+        {marked(before, 'removed')}
       </Label>
-      <Label type="caption" color="accent" style={styles.side}>
+      <Label type="tag" color="accent">
         After
       </Label>
-      <Label>{marked(after, styles.added)}</Label>
+      <Label>{marked(after, 'added')}</Label>
     </>
   );
 });
@@ -82,9 +79,6 @@ export default observer(function SuggestionCell({suggestion}) {
 
 const useStyles = themedStyles(colors => ({
   cell: {borderRadius: RADIUS, backgroundColor: colors.card},
-  side: {fontWeight: '600'},
   before: {marginBottom: SPACE.small},
-  removed: {color: colors.danger, textDecorationLine: 'line-through'},
-  added: {color: colors.accent, fontWeight: '600'},
   problem: {marginTop: -SPACE.tiny, marginHorizontal: SPACE.medium},
 }));

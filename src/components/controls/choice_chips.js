@@ -1,13 +1,21 @@
-import {View} from 'react-native';
 import {SPACE, TARGET, themedStyles} from '../../theme';
+import Grid from '../layout/grid';
+import Row from '../layout/row';
 import Label from '../text/label';
 import Tappable from './tappable';
 
-/** One choice among a few `options`, each `{label, value}`. */
-export default function ChoiceChips({label, options, value, onChange}) {
+/** One choice among a few `options`, each `{label, value}`. With `columns`, they fill even rows. */
+export default function ChoiceChips({
+  label,
+  options,
+  value,
+  columns,
+  onChange,
+}) {
   const styles = useStyles();
+  const [Group, layout] = columns ? [Grid, {columns}] : [Row, {wrap: true}];
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <Group role="radiogroup" aria-label={label} {...layout}>
       {options.map(option => {
         const isChosen = option.value === value;
         return (
@@ -23,12 +31,11 @@ export default function ChoiceChips({label, options, value, onChange}) {
           </Tappable>
         );
       })}
-    </View>
+    </Group>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small},
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

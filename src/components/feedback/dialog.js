@@ -1,10 +1,12 @@
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {SPACE, themedStyles} from '../../theme';
+import {RAISED_RADIUS, SPACE, themedStyles} from '../../theme';
 import Button from '../controls/button';
+import {useSideways} from '../layout/use_sideways';
 import Label from '../text/label';
 
 export default function Dialog({title, message, choices, onAnswer}) {
   const styles = useStyles();
+  const isSideways = useSideways();
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>
       <Pressable
@@ -13,7 +15,11 @@ export default function Dialog({title, message, choices, onAnswer}) {
         onPress={() => onAnswer()}
         style={StyleSheet.absoluteFill}
       />
-      <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.dialog, isSideways && styles.wide]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Label type="title" role="heading">
             {title}
@@ -21,14 +27,17 @@ export default function Dialog({title, message, choices, onAnswer}) {
           <Label color="quiet" style={styles.message}>
             {message}
           </Label>
-          {choices.map(({label, kind, value}) => (
-            <Button
-              key={label}
-              label={label}
-              kind={kind}
-              onPress={() => onAnswer(value)}
-            />
-          ))}
+          <View style={[styles.choices, isSideways && styles.inRow]}>
+            {choices.map(({label, kind, value}) => (
+              <Button
+                key={label}
+                label={label}
+                kind={kind}
+                onPress={() => onAnswer(value)}
+                style={styles.choice}
+              />
+            ))}
+          </View>
         </ScrollView>
       </View>
     </View>
@@ -46,10 +55,14 @@ const useStyles = themedStyles(colors => ({
   dialog: {
     width: '100%',
     maxWidth: 380,
-    maxHeight: '90%',
-    borderRadius: 20,
+    maxHeight: '92%',
+    borderRadius: RAISED_RADIUS,
     backgroundColor: colors.raised,
   },
+  wide: {maxWidth: 560},
   content: {gap: SPACE.small, padding: 20},
   message: {marginBottom: SPACE.medium},
+  choices: {gap: SPACE.small},
+  inRow: {flexDirection: 'row-reverse', flexWrap: 'wrap'},
+  choice: {flexGrow: 1},
 }));

@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 import {SPACE, themedStyles} from '../../theme';
+import Button from '../controls/button';
 import Icon from '../icon';
 import Label from '../text/label';
 
-/** Says why there is nothing to show, and what to do next. `children` are its buttons. */
-export default function EmptyState({icon, title, message, children}) {
+/** Says why there is nothing to show, and what to do next. `action` is a Button's props. */
+export default function EmptyState({icon, title, message, action}) {
   const styles = useStyles();
   return (
     <View style={styles.state}>
@@ -17,7 +18,7 @@ export default function EmptyState({icon, title, message, children}) {
       <Label type="detail" color="quiet" style={styles.words}>
         {message}
       </Label>
-      {children}
+      {action && <Button kind="primary" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -36,4 +37,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   words: {maxWidth: 320, textAlign: 'center'},
+  action: {marginTop: SPACE.small},
 }));

@@ -1,21 +1,14 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useDevice, useStore} from '../../stores/context';
 import {COLUMN, SPACE, themedStyles} from '../../theme';
-import Button from '../controls/button';
-import IconButton from '../controls/icon_button';
-import TextField from '../controls/text_field';
-import ToolButton from '../keyboard/tool_button';
+import ToolButton from '../controls/tool_button';
 import Row from '../layout/row';
+import Rule from '../layout/rule';
 import Label from '../text/label';
-
-const AS_TYPED = {
-  bare: true,
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  blurOnSubmit: false,
-};
+import FindField from './find_field';
+import ReplaceRow from './replace_row';
 
 export default observer(function FindBar() {
   const {editor, find} = useStore();
@@ -25,92 +18,74 @@ export default observer(function FindBar() {
   useEffect(() => onBackPress(find.close), [find, onBackPress]);
 
   return (
-    <View accessibilityRole="search" style={styles.bar}>
-      <Row style={styles.row}>
-        <TextField
-          {...AS_TYPED}
-          autoFocus
-          label="Find"
-          placeholder="Find"
-          enterKeyHint="search"
-          value={find.query}
-          onChangeText={query => find.update({query})}
-          onSubmitEditing={() => find.step(1)}
-          style={styles.field}
-        />
-        {Boolean(find.query) && (
-          <Label
-            type="caption"
-            color="quiet"
-            aria-live="polite"
-            maxFontSizeMultiplier={1.3}
-            style={styles.count}>
-            {hasNone ? 'No matches' : `${find.index + 1} of ${find.count}`}
-          </Label>
-        )}
-        {!hasNone && (
-          <IconButton
+    <View accessibilityRole="search">
+      <View style={styles.bar}>
+        <Row tight>
+          <View style={styles.field}>
+            <FindField
+              autoFocus
+              label="Find"
+              enterKeyHint="search"
+              value={find.query}
+              onChangeText={query => find.update({query})}
+              onSubmitEditing={() => find.step(1)}
+            />
+            {Boolean(find.query) && (
+              <Label
+                type="tag"
+                color="onAccent"
+                aria-live="polite"
+                maxFontSizeMultiplier={1.3}
+                style={styles.count}>
+                {hasNone ? 'No matches' : `${find.index + 1} of ${find.count}`}
+              </Label>
+            )}
+          </View>
+          <ToolButton
             icon="up"
             label="Previous match"
+            disabled={hasNone}
             onPress={() => find.step(-1)}
           />
-        )}
-        {!hasNone && (
-          <IconButton
+          <ToolButton
             icon="down"
             label="Next match"
+            disabled={hasNone}
             onPress={() => find.step(1)}
           />
-        )}
-        <ToolButton
-          label="Match case"
-          glyph="Aa"
-          isOn={find.match_case}
-          onPress={() => find.update({match_case: !find.match_case})}
-        />
-        <IconButton icon="close" label="Close" onPress={() => find.close()} />
-      </Row>
-      {editor.document?.format !== 'doc' && (
-        <Row wrap style={styles.row}>
-          <TextField
-            {...AS_TYPED}
-            label="Replace with"
-            placeholder="Replace with"
-            value={find.replacement}
-            onChangeText={replacement => find.update({replacement})}
-            style={[styles.field, styles.wide]}
+          <ToolButton
+            icon="match_case"
+            label="Match case"
+            isOn={find.match_case}
+            onPress={() => find.update({match_case: !find.match_case})}
           />
-          <Button
-            kind="plain"
-            label="Replace"
-            disabled={hasNone}
-            onPress={() => find.replace()}
-            style={styles.action}
-          />
-          <Button
-            kind="plain"
-            label="Replace all"
-            disabled={hasNone}
-            onPress={() => find.replaceAll()}
-            style={styles.action}
-          />
+          <ToolButton icon="close" label="Close" onPress={() => find.close()} />
         </Row>
-      )}
+        {editor.document?.format !== 'doc' && <ReplaceRow />}
+      </View>
+      <Rule />
     </View>
   );
 });
 
 const useStyles = themedStyles(colors => ({
   bar: {
+    ...COLUMN,
     gap: 6,
-    paddingVertical: SPACE.small,
+    paddingTop: SPACE.medium,
+    paddingBottom: SPACE.small,
     paddingLeft: SPACE.medium,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.line,
   },
-  row: {...COLUMN, gap: 0},
   field: {flex: 1},
-  wide: {minWidth: 120},
-  count: {paddingLeft: SPACE.small},
-  action: {paddingHorizontal: 10, paddingVertical: SPACE.small},
+  // On the field's border, which leaves the whole field for the query on a narrow phone.
+  count: {
+    position: 'absolute',
+    top: -9,
+    right: SPACE.medium,
+    paddingHorizontal: SPACE.small,
+    borderRadius: 9,
+    overflow: 'hidden',
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
 }));

@@ -1,15 +1,12 @@
-import {StyleSheet} from 'react-native';
 import Row from '../layout/row';
 import DocumentMenu from '../menu/document_menu';
 import PreviewToggle from './preview_toggle';
 
 export default function DocumentActions() {
   return (
-    <Row style={styles.actions}>
+    <Row tight>
       <PreviewToggle />
       <DocumentMenu />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({actions: {gap: 0}});

@@ -1,5 +1,6 @@
+import {useFrameSize} from '@react-navigation/elements';
 import {observer} from 'mobx-react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {TARGET, themedStyles} from '../../theme';
 import Row from '../layout/row';
@@ -12,7 +13,7 @@ export default observer(function DocumentTitle() {
   const {editor, markdownPreview} = useStore();
   const styles = useStyles();
   const maxWidth =
-    useWindowDimensions().width -
+    useFrameSize(frame => frame.width) -
     ROOM_FOR_BUTTONS -
     (markdownPreview.is_available ? TARGET : 0);
   return (

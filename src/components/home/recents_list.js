@@ -34,7 +34,11 @@ export default observer(function RecentsList({header}) {
           <>
             <RecoveredWork />
             {header}
-            <Label type="heading" role="heading" style={styles.heading}>
+            <Label
+              type="section"
+              role="heading"
+              aria-level={2}
+              style={styles.heading}>
               Recent
             </Label>
           </>

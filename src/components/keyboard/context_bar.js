@@ -1,13 +1,17 @@
 import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
-import {SPACE, themedStyles} from '../../theme';
+import {SPACE} from '../../theme';
 import Button from '../controls/button';
+import Rule from '../layout/rule';
+import {showLinkSheet, showing} from '../sheets/showing';
 
 const RESIZE_STEP = 1.25;
 
-function actionsFor({editor: {status, run}, links}) {
+function actionsFor({editor: {current, status, run}, find, links}) {
+  if (current?.format !== 'docx' || !status.has_caret || find.is_open) {
+    return [];
+  }
   if (status.is_on_picture) {
     return [
       {
@@ -37,8 +41,7 @@ function actionsFor({editor: {status, run}, links}) {
     {
       label: 'Edit link',
       icon: 'edit',
-      onPress: async () =>
-        SheetManager.show('link', {payload: await links.draft()}),
+      onPress: () => showLinkSheet({links}),
     },
   ];
   const inTable = status.is_in_table && [
@@ -57,7 +60,7 @@ function actionsFor({editor: {status, run}, links}) {
     {
       label: 'Edit table',
       icon: 'table',
-      onPress: () => SheetManager.show('table'),
+      onPress: showing('table'),
     },
   ];
   return [...(onLink || []), ...(inTable || [])];
@@ -66,32 +69,30 @@ function actionsFor({editor: {status, run}, links}) {
 /** What can be done with the picture, link or table at the caret. */
 export default observer(function ContextBar() {
   const actions = actionsFor(useStore());
-  const styles = useStyles();
   return (
     actions.length > 0 && (
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}>
-        {actions.map(action => (
-          <Button
-            key={action.label}
-            kind="plain"
-            style={styles.action}
-            {...action}
-          />
-        ))}
-      </ScrollView>
+      <>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          style={styles.bar}>
+          {actions.map(action => (
+            <Button
+              key={action.label}
+              kind="plain"
+              style={styles.action}
+              {...action}
+            />
+          ))}
+        </ScrollView>
+        <Rule />
+      </>
     )
   );
 });
 
-const useStyles = themedStyles(colors => ({
-  bar: {
-    flexGrow: 0,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.line,
-  },
-  action: {paddingVertical: SPACE.tiny},
-}));
+const styles = StyleSheet.create({
+  bar: {flexGrow: 0},
+  action: {paddingHorizontal: SPACE.medium, paddingVertical: SPACE.tiny},
+});

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useStore} from '../../stores/context';
-import ToolButton from './tool_button';
+import ToolButton from '../controls/tool_button';
 
 /** An iPhone's keyboard has no key that puts it away. Android sends neither of these events. */
 export default function HideKeyboardButton() {

@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../../theme';
 import CurrentBanner from '../feedback/current_banner';
+import Rule from './rule';
 
 /** A screen's frame: clear of the notch, home bar and keyboard. `footer` rides on the keyboard. */
 export default function Screen({children, footer}) {
@@ -25,6 +26,7 @@ export default function Screen({children, footer}) {
           {isFocused && <CurrentBanner />}
           {children}
         </View>
+        {footer && <Rule />}
         {footer}
       </KeyboardAvoidingView>
     </View>

@@ -1,11 +1,9 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
 import {useDevice, useStore} from '../../stores/context';
 import {TARGET} from '../../theme';
 import Icon from '../icon';
-
-const showing = sheet => () => SheetManager.show(sheet);
+import {showing} from '../sheets/showing';
 
 function sectionsFor({editor, exporting, find, saving, scan, sharing}) {
   const {format} = editor.document;

@@ -1,8 +1,9 @@
-import {Text} from 'react-native';
-import {SPACE, themedStyles} from '../../theme';
+import {StyleSheet} from 'react-native';
+import {SPACE} from '../../theme';
 import Button from '../controls/button';
 import Card from '../layout/card';
 import Row from '../layout/row';
+import ChangedText from '../text/changed_text';
 import Label from '../text/label';
 
 export default function ChangeCard({
@@ -10,7 +11,6 @@ export default function ChangeCard({
   onShow,
   onRevert,
 }) {
-  const styles = useStyles();
   const spoken = parts
     .map(({text, change}) => (change ? ` ${change}: ${text}. ` : text))
     .join('');
@@ -22,9 +22,9 @@ export default function ChangeCard({
       {parts.length > 0 && (
         <Label role="group" aria-label={spoken}>
           {parts.map(({text, change}, index) => (
-            <Text key={index} style={styles[change]}>
+            <ChangedText key={index} change={change}>
               {text}
-            </Text>
+            </ChangedText>
           ))}
         </Label>
       )}
@@ -36,22 +36,7 @@ export default function ChangeCard({
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   card: {paddingBottom: SPACE.tiny},
   actions: {justifyContent: 'flex-end', marginRight: -SPACE.medium},
-  added: {
-    color: colors.accent,
-    backgroundColor: colors.accentSoft,
-    textDecorationLine: 'underline',
-  },
-  removed: {
-    color: colors.danger,
-    backgroundColor: colors.dangerSoft,
-    textDecorationLine: 'line-through',
-  },
-  formatted: {
-    color: colors.warning,
-    backgroundColor: colors.warningSoft,
-    fontWeight: '600',
-  },
-}));
+});

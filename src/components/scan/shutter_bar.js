@@ -3,30 +3,19 @@ import {View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {SPACE, themedStyles} from '../../theme';
 import Tappable from '../controls/tappable';
+import TileButton from '../controls/tile_button';
 import Icon from '../icon';
 import Row from '../layout/row';
-import Label from '../text/label';
 
 const SHUTTER = 76;
-
-function SideButton({icon, label, ...props}) {
-  const styles = useStyles();
-  return (
-    <Tappable style={styles.side} {...props}>
-      <Icon name={icon} size={24} color="accent" />
-      <Label type="caption" style={styles.label}>
-        {label}
-      </Label>
-    </Tappable>
-  );
-}
 
 export default observer(function ShutterBar({hasCamera, onShutter}) {
   const {recognition, scan} = useStore();
   const styles = useStyles();
   return (
     <Row style={styles.bar}>
-      <SideButton
+      <TileButton
+        style={styles.side}
         icon="image"
         label="Choose photo"
         disabled={recognition.is_busy}
@@ -42,7 +31,8 @@ export default observer(function ShutterBar({hasCamera, onShutter}) {
         </View>
       </Tappable>
       {scan.has_pages ? (
-        <SideButton
+        <TileButton
+          style={styles.side}
           icon="document"
           label="Review text"
           onPress={() => scan.review()}
@@ -56,8 +46,7 @@ export default observer(function ShutterBar({hasCamera, onShutter}) {
 
 const useStyles = themedStyles(colors => ({
   bar: {alignSelf: 'stretch'},
-  side: {flex: 1, alignItems: 'center', gap: SPACE.tiny},
-  label: {fontWeight: '600', textAlign: 'center'},
+  side: {flex: 1},
   ring: {
     width: SHUTTER,
     height: SHUTTER,

@@ -19,7 +19,7 @@ export default function LicenceList() {
         onPress={() => setOpen(item === open ? null : item)}
       />
       {item === open && (
-        <Label selectable type="caption" color="quiet" style={styles.padded}>
+        <Label selectable type="caption" color="quiet" style={styles.notice}>
           {item.notice.map(index => licences.paragraphs[index]).join('\n\n')}
         </Label>
       )}
@@ -29,12 +29,13 @@ export default function LicenceList() {
     <FlashList
       data={licences.packages}
       renderItem={renderPackage}
-      contentContainerStyle={styles.padded}
+      contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {...COLUMN, paddingBottom: SPACE.small},
-  padded: {padding: SPACE.large},
+  list: {paddingVertical: SPACE.large},
+  row: {...COLUMN, paddingHorizontal: SPACE.large, paddingBottom: SPACE.small},
+  notice: {padding: SPACE.large},
 });

@@ -1,10 +1,11 @@
 import {observer} from 'mobx-react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {themedStyles} from '../../theme';
 import {HIGHLIGHTS, INKS} from '../../theme/document_colors';
 import Button from '../controls/button';
 import Tappable from '../controls/tappable';
+import Grid from '../layout/grid';
 import Sheet from './sheet';
 import {useSheetCommand} from './use_sheet_command';
 
@@ -15,7 +16,7 @@ const ColorSheet = observer(({title, format, swatches, noneLabel}) => {
   const choosing = value => () => run('format', {key: format, value});
   return (
     <Sheet title={title}>
-      <View style={styles.swatches}>
+      <Grid fixed columns={6} gap={0}>
         {swatches.map(({label, value, color}) => (
           <Tappable
             key={value}
@@ -29,7 +30,7 @@ const ColorSheet = observer(({title, format, swatches, noneLabel}) => {
             </View>
           </Tappable>
         ))}
-      </View>
+      </Grid>
       <Button label={noneLabel} onPress={choosing(null)} />
     </Sheet>
   );
@@ -54,13 +55,7 @@ export const HighlightSheet = () => (
 );
 
 const useStyles = themedStyles(colors => ({
-  swatches: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 6,
-    marginBottom: 6,
-  },
-  place: {width: '16.66%', alignItems: 'center'},
+  place: {alignItems: 'center', paddingBottom: 6},
   ring: {
     padding: 3,
     borderRadius: 24,
@@ -72,7 +67,7 @@ const useStyles = themedStyles(colors => ({
     width: 38,
     height: 38,
     borderRadius: 19,
-    borderWidth: 1,
-    borderColor: colors.line,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.quiet,
   },
 }));

@@ -6,11 +6,12 @@ import ActionSheet, {
   ScrollView,
   useSheetRef,
 } from 'react-native-actions-sheet';
-import {useStore} from '../../stores/context';
-import {COLUMN, SPACE, themedStyles} from '../../theme';
+import {useDevice, useStore} from '../../stores/context';
+import {RAISED_RADIUS, SPACE, themedStyles, useTheme} from '../../theme';
 import IconButton from '../controls/icon_button';
 import Dialog from '../feedback/dialog';
 import Row from '../layout/row';
+import Rule from '../layout/rule';
 import Label from '../text/label';
 
 const SPRING = {damping: 50, stiffness: 620, mass: 1};
@@ -18,20 +19,22 @@ const BACKDROP = {'aria-hidden': true, tabIndex: -1};
 
 /**
  * The frame of every bottom sheet. `header` and `footer` stay put while `children` scroll.
- * A `tall` one keeps its height, whatever it holds. A long `list`, given as a FlatList's
+ * One with a `height` keeps it, whatever it holds. A long `list`, given as a FlatList's
  * props, takes the place of `children` unless it is empty.
  */
 export default observer(function Sheet({
   title,
   header,
   footer,
-  tall,
+  height,
   list,
   scrollProps,
+  gestureEnabled = true,
   children,
   ...props
 }) {
   const {dialogs, page} = useStore();
+  const {onBackPress} = useDevice();
   const styles = useStyles();
   const sheet = useSheetRef();
 
@@ -40,14 +43,21 @@ export default observer(function Sheet({
     dialogs.countSheet(1);
     return () => dialogs.countSheet(-1);
   }, [dialogs, page]);
+  useEffect(
+    () => onBackPress(() => sheet.current.hide()),
+    [onBackPress, sheet],
+  );
 
   return (
     <ActionSheet
-      gestureEnabled
+      aria-label={title}
+      gestureEnabled={gestureEnabled}
+      overlayColor={useTheme().colors.scrim}
+      defaultOverlayOpacity={0.8}
       disableElevation
       openAnimationConfig={SPRING}
       backdropProps={BACKDROP}
-      containerStyle={[styles.sheet, tall && styles.tall]}
+      containerStyle={[styles.sheet, {height}]}
       indicatorStyle={styles.handle}
       ExtraOverlayComponent={
         dialogs.current && (
@@ -56,7 +66,7 @@ export default observer(function Sheet({
       }
       {...props}>
       <View aria-hidden={Boolean(dialogs.current)} style={styles.column}>
-        <Row style={styles.top}>
+        <Row style={[styles.top, !gestureEnabled && styles.noHandle]}>
           <Label type="heading" role="heading" style={styles.title}>
             {title}
           </Label>
@@ -82,6 +92,7 @@ export default observer(function Sheet({
             {children}
           </ScrollView>
         )}
+        {footer && <Rule />}
         {footer}
       </View>
     </ActionSheet>
@@ -90,14 +101,16 @@ export default observer(function Sheet({
 
 const useStyles = themedStyles(colors => ({
   sheet: {
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
+    width: '100%',
+    maxWidth: 640,
+    borderTopLeftRadius: RAISED_RADIUS,
+    borderTopRightRadius: RAISED_RADIUS,
     backgroundColor: colors.raised,
   },
-  tall: {height: '88%'},
   handle: {width: 36, height: 5, backgroundColor: colors.line},
-  column: {...COLUMN, flexGrow: 1, flexShrink: 1},
+  column: {flexGrow: 1, flexShrink: 1},
   top: {paddingLeft: SPACE.large, paddingRight: SPACE.tiny},
+  noHandle: {marginTop: SPACE.medium},
   title: {flex: 1},
   content: {gap: SPACE.small, padding: SPACE.large, paddingTop: SPACE.small},
 }));

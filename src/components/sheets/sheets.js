@@ -6,7 +6,7 @@ import LinkSheet from './link';
 import NoteSheet from './note';
 import OutlineSheet from './outline';
 import ReviewSheet from './review';
-import SignatureSheet from './signature_sheet';
+import SignatureSheet from './signature';
 import TableSheet from './table';
 import TextSizeSheet from './text_size';
 import WordCountSheet from './word_count';

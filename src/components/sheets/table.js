@@ -3,10 +3,10 @@ import Sheet from './sheet';
 import {useSheetCommand} from './use_sheet_command';
 
 const ADDING = [
-  ['Insert row above', 'addRow', false],
-  ['Insert row below', 'addRow', true],
-  ['Insert column before', 'addColumn', false],
-  ['Insert column after', 'addColumn', true],
+  ['Insert row above', 'above', 'addRow', false],
+  ['Insert row below', 'below', 'addRow', true],
+  ['Insert column before', 'before', 'addColumn', false],
+  ['Insert column after', 'after', 'addColumn', true],
 ];
 
 const REMOVING = [
@@ -19,10 +19,10 @@ export default function TableSheet() {
   const run = useSheetCommand();
   return (
     <Sheet title="Table">
-      {ADDING.map(([label, command, isAfter]) => (
+      {ADDING.map(([label, icon, command, isAfter]) => (
         <ActionCell
           key={label}
-          icon="add"
+          icon={icon}
           label={label}
           onPress={() => run(command, {isAfter})}
         />

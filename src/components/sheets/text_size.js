@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useStore} from '../../stores/context';
 import ChoiceChips from '../controls/choice_chips';
 import Stepper from '../controls/stepper';
+import {useSideways} from '../layout/use_sideways';
 import Sheet from './sheet';
 import {useSheetCommand} from './use_sheet_command';
 
@@ -18,7 +19,7 @@ export default observer(function TextSizeSheet() {
   const stepBy = step => () =>
     run('format', {key: 'size', value: status.size + step});
   return (
-    <Sheet title="Text size">
+    <Sheet title="Text size" defaultOverlayOpacity={0.2}>
       <Stepper
         value={`${status.size} pt`}
         less={{
@@ -34,6 +35,7 @@ export default observer(function TextSizeSheet() {
       />
       <ChoiceChips
         label="Points"
+        columns={useSideways() ? 6 : 4}
         options={SIZES}
         value={status.size}
         onChange={value => choose('format', {key: 'size', value})}

@@ -1,7 +1,7 @@
 import {counted} from '../../utils/counted';
 import Waiting from '../feedback/waiting';
 import Card from '../layout/card';
-import Row from '../layout/row';
+import Figure from '../text/figure';
 import Label from '../text/label';
 import Sheet from './sheet';
 import {usePageAnswer} from './use_page_answer';
@@ -20,10 +20,11 @@ export default function WordCountSheet() {
         <Card>
           <Label type="title">{counted(counts.words, 'word')}</Label>
           {Object.entries(DETAILS).map(([key, label]) => (
-            <Row key={key} spread wrap>
-              <Label color="quiet">{label}</Label>
-              <Label>{counts[key].toLocaleString()}</Label>
-            </Row>
+            <Figure
+              key={key}
+              label={label}
+              amount={counts[key].toLocaleString()}
+            />
           ))}
         </Card>
       ) : (

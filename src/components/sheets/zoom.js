@@ -3,6 +3,7 @@ import {useStore} from '../../stores/context';
 import {LEAST_ZOOM, MOST_ZOOM} from '../../stores/Zoom';
 import ChoiceChips from '../controls/choice_chips';
 import Stepper from '../controls/stepper';
+import {useSideways} from '../layout/use_sideways';
 import Sheet from './sheet';
 
 const STEP = 10;
@@ -14,7 +15,7 @@ const PRESETS = [50, 100, 150, 200, 250, 300].map(value => ({
 export default observer(function ZoomSheet() {
   const {percent, set} = useStore().zoom;
   return (
-    <Sheet title="Zoom" defaultOverlayOpacity={0.12}>
+    <Sheet title="Zoom" defaultOverlayOpacity={0.2}>
       <Stepper
         value={`${percent}%`}
         less={{
@@ -30,6 +31,7 @@ export default observer(function ZoomSheet() {
       />
       <ChoiceChips
         label="Zoom"
+        columns={useSideways() ? 6 : 3}
         options={PRESETS}
         value={percent}
         onChange={set}

@@ -1,9 +1,7 @@
 import {observer} from 'mobx-react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context';
-import {COLUMN, SPACE} from '../../theme';
-import Button from '../controls/button';
-import Row from '../layout/row';
+import ActionBar from '../layout/action_bar';
 import Label from '../text/label';
 
 /** Rides on the keyboard, so that an invoice's total stays in sight while its lines are typed. */
@@ -20,8 +18,10 @@ export default observer(function CreateBar({draft, inputs}) {
     templates.create(draft);
   }
 
+  const busy = templates.is_creating;
   return (
-    <Row style={styles.bar}>
+    <ActionBar
+      actions={[{kind: 'primary', label: 'Create', busy, onPress: create}]}>
       {total && (
         <View accessible style={styles.total}>
           <Label type="caption" color="quiet">
@@ -30,23 +30,8 @@ export default observer(function CreateBar({draft, inputs}) {
           <Label type="heading">{total.amount}</Label>
         </View>
       )}
-      <Button
-        kind="primary"
-        label="Create"
-        busy={templates.is_creating}
-        onPress={create}
-        style={styles.button}
-      />
-    </Row>
+    </ActionBar>
   );
 });
 
-const styles = StyleSheet.create({
-  bar: {
-    ...COLUMN,
-    paddingHorizontal: SPACE.large,
-    paddingVertical: SPACE.small,
-  },
-  total: {flex: 1},
-  button: {flex: 1},
-});
+const styles = StyleSheet.create({total: {minWidth: '48%'}});

@@ -4,9 +4,9 @@ import {useStore} from '../../stores/context';
 import {RADIUS, SPACE, themedStyles} from '../../theme';
 import IconButton from '../controls/icon_button';
 import Row from '../layout/row';
+import Figure from '../text/figure';
 import Label from '../text/label';
 import FieldGrid from './field_grid';
-import Figure from './figure';
 
 export default observer(function EntryCard({entry, group, number, inputs}) {
   const {templates} = useStore();

@@ -1,8 +1,6 @@
 import groupBy from 'lodash-es/groupBy';
 import partition from 'lodash-es/partition';
-import {StyleSheet, View} from 'react-native';
-import {SPACE} from '../../theme';
-import Label from '../text/label';
+import TitledGroup from '../layout/titled_group';
 import FieldGrid from './field_grid';
 import RepeatingGroup from './repeating_group';
 
@@ -11,10 +9,7 @@ export default function FormSections({draft, inputs}) {
   return sections.map(([title, members]) => {
     const [groups, fields] = partition(members, {type: 'group'});
     return (
-      <View key={title} style={styles.section}>
-        <Label type="heading" color="accent" role="heading">
-          {title}
-        </Label>
+      <TitledGroup major key={title} title={title}>
         {groups.map(group => (
           <RepeatingGroup
             key={group.key}
@@ -26,11 +21,7 @@ export default function FormSections({draft, inputs}) {
         {fields.length > 0 && (
           <FieldGrid answers={draft} fields={fields} inputs={inputs} />
         )}
-      </View>
+      </TitledGroup>
     );
   });
 }
-
-const styles = StyleSheet.create({
-  section: {gap: SPACE.medium, marginBottom: SPACE.medium},
-});

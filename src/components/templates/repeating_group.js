@@ -1,12 +1,16 @@
 import {observer} from 'mobx-react';
+import {useGradually} from '../../utils/use_gradually';
 import Button from '../controls/button';
 import EntryCard from './entry_card';
 import TotalsCard from './totals_card';
 
+const ENTRIES_AT_A_TIME = 4;
+
 export default observer(function RepeatingGroup({draft, group, inputs}) {
+  const entries = useGradually(draft.entriesOf(group.key), ENTRIES_AT_A_TIME);
   return (
     <>
-      {draft.entriesOf(group.key).map((entry, index) => (
+      {entries.map((entry, index) => (
         <EntryCard
           key={entry.id}
           entry={entry}

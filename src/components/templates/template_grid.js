@@ -1,41 +1,24 @@
 import groupBy from 'lodash-es/groupBy';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TEMPLATES} from '../../stores/templates/catalogue';
-import {COLUMN, SPACE} from '../../theme';
-import Label from '../text/label';
+import {SPACE} from '../../theme';
+import Grid from '../layout/grid';
+import TitledGroup from '../layout/titled_group';
+import {useRoom} from '../layout/use_room';
 import TemplateTile from './template_tile';
 
 const CATEGORIES = Object.entries(groupBy(TEMPLATES, 'category'));
-const GUTTER = SPACE.medium / 2;
+const NARROWEST_TILE = 125;
 
 export default function TemplateGrid() {
-  const isWide = useWindowDimensions().width >= COLUMN.maxWidth;
+  const room = useRoom();
+  const columns = [4, 2].find(count => count * NARROWEST_TILE < room) ?? 1;
   return CATEGORIES.map(([category, templates]) => (
-    <View key={category} style={styles.category}>
-      <Label type="heading" role="heading">
-        {category}
-      </Label>
-      <View style={styles.tiles}>
+    <TitledGroup major key={category} title={category}>
+      <Grid fixed columns={columns} gap={SPACE.medium}>
         {templates.map(template => (
-          <TemplateTile
-            key={template.id}
-            template={template}
-            style={[styles.half, isWide && styles.quarter]}
-          />
+          <TemplateTile key={template.id} template={template} />
         ))}
-      </View>
-    </View>
+      </Grid>
+    </TitledGroup>
   ));
 }
-
-const styles = StyleSheet.create({
-  category: {gap: SPACE.medium, marginBottom: SPACE.small},
-  tiles: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACE.large,
-    marginHorizontal: -GUTTER,
-  },
-  half: {width: '50%', paddingHorizontal: GUTTER},
-  quarter: {width: '25%'},
-});

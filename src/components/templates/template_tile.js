@@ -5,13 +5,11 @@ import Tappable from '../controls/tappable';
 import Label from '../text/label';
 import {TEMPLATE_PICTURES} from './template_pictures';
 
-export default function TemplateTile({template: {id, title}, style}) {
+export default function TemplateTile({template: {id, title}}) {
   const {templates} = useStore();
   const styles = useStyles();
   return (
-    <Tappable
-      onPress={() => templates.openForm(id)}
-      style={[styles.tile, style]}>
+    <Tappable onPress={() => templates.openForm(id)} style={styles.tile}>
       <View aria-hidden style={styles.desk}>
         <View style={[styles.paper, useTheme().dark && styles.dimmed]}>
           <Image source={TEMPLATE_PICTURES[id]} style={styles.picture} />
@@ -23,7 +21,7 @@ export default function TemplateTile({template: {id, title}, style}) {
 }
 
 const useStyles = themedStyles(colors => ({
-  tile: {gap: SPACE.small},
+  tile: {gap: SPACE.small, paddingBottom: SPACE.tiny},
   desk: {
     paddingTop: SPACE.medium,
     paddingHorizontal: SPACE.large,

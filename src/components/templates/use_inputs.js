@@ -5,21 +5,26 @@ const ROOM_FOR_LABEL = 96;
 function createInputs() {
   const scrollRef = createRef();
   const mounted = new Map();
-  return {
-    scrollRef,
+  // A long form is drawn gradually, so an input can be asked for before it is there.
+  let awaited = null;
 
-    refFor: id => input => {
-      mounted.set(id, input);
-    },
+  function reveal({id}) {
+    const [input, scroll] = [mounted.get(id), scrollRef.current];
+    awaited = input ? null : id;
+    input?.focus();
+    input?.measureLayout(scroll.getInnerViewRef(), (x, y) =>
+      scroll.scrollTo({y: Math.max(0, y - ROOM_FOR_LABEL), animated: false}),
+    );
+  }
 
-    reveal({id}) {
-      const [input, scroll] = [mounted.get(id), scrollRef.current];
-      input.focus();
-      input.measureLayout(scroll.getInnerViewRef(), (x, y) =>
-        scroll.scrollTo({y: Math.max(0, y - ROOM_FOR_LABEL), animated: false}),
-      );
-    },
+  const refFor = id => input => {
+    mounted.set(id, input);
+    if (input && id === awaited) {
+      reveal({id});
+    }
   };
+
+  return {scrollRef, refFor, reveal};
 }
 
 /** Keeps track of the inputs in a scrolling form, so that one can be brought into view. */

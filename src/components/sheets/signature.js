@@ -6,6 +6,7 @@ import {INKS} from '../../stores/enums/inks';
 import Button from '../controls/button';
 import ChoiceChips from '../controls/choice_chips';
 import IconButton from '../controls/icon_button';
+import ActionBar from '../layout/action_bar';
 import Row from '../layout/row';
 import KeptSignature from '../signature/kept_signature';
 import SignaturePad from '../signature/signature_pad';
@@ -27,9 +28,21 @@ export default observer(function SignatureSheet({sheetId}) {
     SheetManager.hide(sheetId);
   }
 
+  const inserting = {
+    kind: 'primary',
+    icon: 'sign',
+    label: 'Insert signature',
+    disabled: isInserted || (isBlank && !signature.is_kept),
+    onPress: insert,
+  };
+
   return (
     // A stroke must not drag the sheet, nor a stray touch close it on a drawing.
-    <Sheet title="Sign" gestureEnabled={false} closeOnTouchBackdrop={isBlank}>
+    <Sheet
+      title="Sign"
+      gestureEnabled={false}
+      closeOnTouchBackdrop={isBlank}
+      footer={<ActionBar actions={[inserting]} />}>
       {signature.is_kept ? (
         <KeptSignature strokes={signature.strokes} color={signature.ink} />
       ) : (
@@ -74,13 +87,6 @@ export default observer(function SignatureSheet({sheetId}) {
       <Label type="caption" color="quiet">
         Kept on this device until you delete it.
       </Label>
-      <Button
-        kind="primary"
-        icon="sign"
-        label="Insert signature"
-        disabled={isInserted || (isBlank && !signature.is_kept)}
-        onPress={insert}
-      />
     </Sheet>
   );
 });

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 import Row from '../layout/row';
-import Label from '../text/label';
+import Label from './label';
 
-/** An amount of money beside what it is. */
-export default function Figure({label, amount, type = 'detail', style}) {
+/** An amount or a count beside what it is. */
+export default function Figure({label, amount, type = 'detail'}) {
   return (
-    <Row accessible wrap spread style={style}>
+    <Row accessible wrap>
       <Label type={type}>{label}</Label>
       <Label type={type} style={styles.amount}>
         {amount}

@@ -1,0 +1,51 @@
+import {observer} from 'mobx-react';
+import {Fragment, memo} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useStore} from '../../stores/context';
+import {SPACE, themedStyles} from '../../theme';
+import ToolButton from '../controls/tool_button';
+import {TOOLS} from './tools';
+
+// Given plain values, so that a move of the caret redraws only the buttons that it changes.
+const Tool = memo(({tool: {label, icon, onPress}, ...state}) => {
+  const store = useStore();
+  return (
+    <ToolButton
+      label={label}
+      icon={icon}
+      onPress={() => onPress(store)}
+      {...state}
+    />
+  );
+});
+
+export default observer(function ToolStrip() {
+  const {current, status} = useStore().editor;
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}>
+      {TOOLS[current?.format]?.map((group, index) => (
+        <Fragment key={index}>
+          {index > 0 && <View style={styles.divider} />}
+          {group.map(tool => (
+            <Tool key={tool.label} tool={tool} {...tool.stateIn?.(status)} />
+          ))}
+        </Fragment>
+      ))}
+    </ScrollView>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  strip: {alignItems: 'center'},
+  divider: {
+    width: 1,
+    height: SPACE.huge,
+    marginHorizontal: 1,
+    backgroundColor: colors.line,
+  },
+}));
