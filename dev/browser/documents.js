@@ -1,3 +1,4 @@
+import {withoutExtension} from '../../src/utils/file_names';
 import {newId} from '../../src/utils/ids';
 import {disk} from './disk';
 import {chooseFile, download, onFileDrop} from './file_dialogs';
@@ -9,6 +10,13 @@ const OPENABLE = '.docx,.doc,.txt,.md,.markdown,application/octet-stream';
 
 const folderFor = (place, name) => `${place}/${encodeURIComponent(name)}`;
 const nameOf = uri => decodeURIComponent(uri.split('/').at(-2));
+
+/** A phone's picker gives a file the extension of its type, whatever is typed. */
+function keepingExtension(typed, suggested) {
+  const extension = suggested.slice(withoutExtension(suggested).length);
+  const hasIt = typed.toLowerCase().endsWith(extension.toLowerCase());
+  return hasIt ? typed : typed + extension;
+}
 
 const failure = code => Object.assign(new Error(code), {code});
 
@@ -56,7 +64,9 @@ export const documents = {
     if (answer === null) {
       return null;
     }
-    const name = answer || suggested.name;
+    const name = answer
+      ? keepingExtension(answer, suggested.name)
+      : suggested.name;
     const uri = `${folderFor(OWN, name)}/saved`;
     await documents.overwrite(uri, path);
     return {uri, name};

@@ -81,10 +81,24 @@ test('a file that is shared in during a save on the way out opens', async () => 
   expect(await onDisk(file)).toBe('Dear Asha!');
 });
 
+test('a file that is shared in does not take the place or zoom of the last', async () => {
+  const {editor, open, places, session, zoom} = await launchWithLetter();
+  const letter = {id: editor.current.id};
+  session.emit('place', 5);
+  zoom.set(150);
+  await settle();
+  await open('Next', 'Next.docx');
+  expect(places.placeIn(editor.current)).toMatchObject({
+    position: 0,
+    zoom: 100,
+  });
+  expect(places.placeIn(letter)).toMatchObject({position: 5, zoom: 150});
+});
+
 test('a restarted page gets the search and the reading place back', async () => {
-  const {editor, find, page, places} = await launchWithLetter();
+  const {editor, find, page, session} = await launchWithLetter();
   find.update({is_open: true, query: 'nobody'});
-  places.update({position: 5});
+  session.emit('place', 5);
   await settle();
   const calls = {find: jest.fn(), showPlace: jest.fn()};
   page.restart();
@@ -107,6 +121,7 @@ test('the Markdown preview shows what is edited behind it', async () => {
 
 test('Clear recents leaves no copy of a document, and no trace of its reading', async () => {
   const app = await launchWithLetter();
+  app.zoom.set(150);
   await app.sharing.shareDocument();
   await app.editor.close();
   await app.answering('Clear', app.settings.clearRecents());
