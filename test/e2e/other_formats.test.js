@@ -67,6 +67,7 @@ test('the toolbar writes Markdown, and the preview shows it without fetching any
   await phone.tap('map', 'link');
   await phone.sees('https://example.com/map');
   await phone.tap('Cancel');
+  expect(await phone.control('AI assistant').isEnabled()).toBe(true);
   await phone.tap('Edit');
 
   expect(String(await phone.save())).toBe(`# Trip\nLeave **early**${rest}`);

@@ -14,7 +14,7 @@ import MarkdownPreview from '../../components/markdown/markdown_preview';
 import {useStore} from '../../stores/context';
 
 export default observer(function Editor({navigation}) {
-  const {editor, find, markdownPreview, saving} = useStore();
+  const {editor, find, saving} = useStore();
 
   usePreventRemove(editor.may_lose_work, async ({data}) => {
     if (await editor.confirmLeave()) {
@@ -28,7 +28,7 @@ export default observer(function Editor({navigation}) {
   );
 
   return (
-    <Screen footer={!markdownPreview.is_shown && <EditorToolbar />}>
+    <Screen footer={<EditorToolbar />}>
       {find.is_open && <FindBar />}
       <ConvertBanner />
       <PinchZoom>
