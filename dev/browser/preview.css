@@ -24,6 +24,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A Modal gives the focus to a sheet's backdrop, which would ring the whole screen. */
+[aria-hidden='true']:focus-visible {
+  outline: none;
+}
+
 .toast {
   position: absolute;
   bottom: 88px;

@@ -1,15 +1,13 @@
 import {startTransition, useEffect, useState} from 'react';
 
-const AT_A_TIME = 20;
-
 /** A list that grows to its whole length over a few renders, so that none of them holds up a tap. */
-export function useGradually(items) {
-  const [count, setCount] = useState(AT_A_TIME);
+export function useGradually(items, step = 20) {
+  const [count, setCount] = useState(step);
   const {length} = items;
   useEffect(() => {
     if (count < length) {
-      startTransition(() => setCount(count + AT_A_TIME));
+      startTransition(() => setCount(count + step));
     }
-  }, [count, length]);
+  }, [count, length, step]);
   return items.slice(0, count);
 }
