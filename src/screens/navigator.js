@@ -16,7 +16,11 @@ export function createNavigator() {
 
   return {
     ref,
-    onReady: () => waiting?.(),
+    // The screens start again after an error, and when Android remakes its activity.
+    onReady() {
+      waiting?.();
+      waiting = null;
+    },
     show,
     showEditor: () => show('Editor'),
     /** Goes back to the screen that the Editor was opened from. */
