@@ -62,8 +62,13 @@ export function PageView({ref, html, onMessage, onTerminate}) {
   const frame = useRef(null);
 
   useImperativeHandle(ref, () => ({
-    postMessage: message =>
-      frame.current.contentWindow.postMessage(message, '*'),
+    // A browser lets keys overtake posted messages, so text typed right after Bold would miss it.
+    postMessage: data =>
+      queueMicrotask(() =>
+        frame.current?.contentWindow.dispatchEvent(
+          new MessageEvent('message', {data}),
+        ),
+      ),
     // A frame gets the focus whenever its page asks for it.
     requestFocus() {},
   }));

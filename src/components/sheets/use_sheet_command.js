@@ -1,12 +1,18 @@
+import {useEffect, useRef} from 'react';
 import {SheetManager, useSheetIDContext} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
 
-/** Gives a function that closes this sheet and then runs a command, so the document regains the focus. */
+/**
+ * Gives a function that closes this sheet and runs a command. The command waits until the
+ * sheet is unmounted, since only then can the document take the focus back.
+ */
 export function useSheetCommand() {
   const {editor} = useStore();
   const sheetId = useSheetIDContext();
-  return async (command, options) => {
-    await SheetManager.hide(sheetId);
-    editor.run(command, options);
+  const runChosen = useRef(null);
+  useEffect(() => () => runChosen.current?.(), []);
+  return (command, options) => {
+    runChosen.current = () => editor.run(command, options);
+    SheetManager.hide(sheetId);
   };
 }

@@ -21,11 +21,12 @@ async function readDocx(bytes) {
   const mainPart = await findMainPart(zip);
   const relationships = await readRelationships(zip, mainPart);
   const source = await zip.readText(mainPart);
-  const [styles, numbering, theme, settings] = await Promise.all(
+  const [styleList, numbering, theme, settings] = await Promise.all(
     ['styles', 'numbering', 'theme', 'settings'].map(kind =>
       readRelatedXml({zip, relationships}, kind),
     ),
   );
+  const styles = new Styles({styles: styleList, numbering, theme});
   const file = {
     format: 'docx',
     bytes,
@@ -33,8 +34,8 @@ async function readDocx(bytes) {
     mainPart,
     relationships,
     source,
-    ...readBody(source, relationships),
-    styles: new Styles({styles, numbering, theme}),
+    ...readBody(source, relationships, styles),
+    styles,
     settings,
     save: doc => saveDocx(file, doc),
   };

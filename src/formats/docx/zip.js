@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 import {FileError} from '../file_error';
 import {MAX_PART_MB, MAX_PARTS, MAX_UNPACKED_MB, MB} from '../limits';
+import {decodeXml, encodeXml} from '../xml/encoding';
 import {countEntries} from './zip_directory';
 
 const STORED = '\x00\x00';
@@ -48,9 +49,6 @@ function unpack(entry) {
   });
 }
 
-// `ignoreBOM` keeps a part's BOM in its text, so that it is written back.
-const decoder = new TextDecoder('utf-8', {fatal: true, ignoreBOM: true});
-
 export async function openZip(bytes) {
   if (countEntries(bytes) > MAX_PARTS) {
     throw new FileError('too-many-parts');
@@ -72,7 +70,7 @@ export async function openZip(bytes) {
   return {
     has: name => Boolean(entryNamed(name)),
     readBytes,
-    readText: async name => decoder.decode(await readBytes(name)),
+    readText: async name => decodeXml(await readBytes(name)),
   };
 }
 
@@ -107,7 +105,7 @@ export async function rezip(bytes, parts) {
   const written = new Map();
   for (const [name, content] of parts) {
     const isText = typeof content === 'string';
-    written.set(name, isText ? new TextEncoder().encode(content) : content);
+    written.set(name, isText ? encodeXml(content) : content);
     zip.file(entryNamed(name)?.name ?? name, written.get(name), {
       createFolders: false,
       compression: isText ? 'DEFLATE' : 'STORE',

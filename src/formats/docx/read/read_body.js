@@ -7,8 +7,8 @@ import {createContext} from './context';
 import {readBlocks, withPlaceToType} from './read_blocks';
 
 /** Reads the main part into a document, and notes what saving needs to know of it. */
-export function readBody(source, relationships) {
-  const context = createContext(source, relationships, readBlocks);
+export function readBody(source, relationships, styles) {
+  const context = createContext(source, relationships, readBlocks, styles);
   const blocks = [];
   const root = parseXml(source, (element, parent) => {
     const isBlock = parent.name === 'w:body' && element.name !== 'w:sectPr';
