@@ -13,14 +13,21 @@ const Tool = memo(({tool: {label, icon, onPress}, ...state}) => {
     <ToolButton
       label={label}
       icon={icon}
-      onPress={() => onPress(store)}
+      onPress={() => store.editor.is_open && onPress(store)}
       {...state}
     />
   );
 });
 
 export default observer(function ToolStrip() {
-  const {current, status} = useStore().editor;
+  const {
+    editor: {current, status},
+    markdownPreview,
+  } = useStore();
+  // Word's tools are drawn while the screen waits for a file, so that opening one need not.
+  const groups = markdownPreview.is_shown
+    ? []
+    : TOOLS[current?.format ?? 'docx'];
   const styles = useStyles();
   return (
     <ScrollView
@@ -28,7 +35,7 @@ export default observer(function ToolStrip() {
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.strip}>
-      {TOOLS[current?.format]?.map((group, index) => (
+      {groups?.map((group, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={styles.divider} />}
           {group.map(tool => (
