@@ -131,7 +131,11 @@ export default store('Opening').actions(self => {
           await page.receiveFile(await fill(await page.sendFile(path)), path);
         }
       }
-      return open(document, () => document.writeOriginal(create));
+      const isOpen = await open(document, () => document.writeOriginal(create));
+      if (isOpen && document.beganBlank) {
+        page.tell('focus');
+      }
+      return isOpen;
     }),
 
     restore: unlessBusy(session => open(session)),

@@ -21,6 +21,7 @@ export function editingCalls(session) {
 
   return {
     runCommand,
+    focus: () => session.view.focus(),
     blur: () => session.view?.dom.blur(),
     linkDraft: () => linkDraft(session.view.state),
 
