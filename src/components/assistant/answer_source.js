@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useStore} from '../../stores/context';
-import {RADIUS, themedStyles} from '../../theme';
+import {RADIUS, SPACE, themedStyles} from '../../theme';
 import IconButton from '../controls/icon_button';
 import Icon from '../icon';
 import Row from '../layout/row';
@@ -35,7 +35,7 @@ export default observer(function AnswerSource({request}) {
       </Row>
       {isReported && <ReportDetails request={request} />}
       {!usedCloud && (
-        <Label type="caption" color="quiet">
+        <Label type="caption" color="quiet" style={styles.method}>
           {TABS[action].onDevice}
         </Label>
       )}
@@ -52,5 +52,6 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
+  method: {marginTop: -SPACE.small, marginBottom: SPACE.small},
   flag: {alignItems: 'flex-end'},
 }));

@@ -34,7 +34,7 @@ export default observer(function ReplaceRow() {
 });
 
 const styles = StyleSheet.create({
-  field: {flex: 1, minWidth: 120},
+  field: {flex: 1, minWidth: 120, maxWidth: '96%'},
   // As wide as the four buttons above, so that the two fields line up.
   buttons: {flexShrink: 1, minWidth: 4 * TARGET},
   button: {

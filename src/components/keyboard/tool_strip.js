@@ -4,6 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {SPACE, themedStyles} from '../../theme';
 import ToolButton from '../controls/tool_button';
+import Label from '../text/label';
 import {TOOLS} from './tools';
 
 // Given plain values, so that a move of the caret redraws only the buttons that it changes.
@@ -43,12 +44,18 @@ export default observer(function ToolStrip() {
           ))}
         </Fragment>
       ))}
+      {current?.format === 'doc' && (
+        <Label type="detail" color="quiet" style={styles.note}>
+          Viewing only
+        </Label>
+      )}
     </ScrollView>
   );
 });
 
 const useStyles = themedStyles(colors => ({
   strip: {alignItems: 'center'},
+  note: {paddingHorizontal: SPACE.large},
   divider: {
     width: 1,
     height: SPACE.huge,

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useLayoutEffect} from 'react';
 import {SheetManager} from 'react-native-actions-sheet';
 import {useStore} from '../../stores/context';
+import {SPACE} from '../../theme';
 import {counted} from '../../utils/counted';
 import EmptyState from '../feedback/empty_state';
 import Loading from '../feedback/loading';
@@ -31,6 +32,7 @@ export default observer(function ReviewSheet({sheetId}) {
       />
     ),
     onEndReached: () => review.fetchMore(),
+    ListHeaderComponentStyle: {marginBottom: SPACE.tiny},
     ListHeaderComponent: (
       <Label type="detail" color="quiet">
         {counted(count, 'change')} since the file was opened. Everything else

@@ -22,8 +22,7 @@ export default observer(function EntryCard({entry, group, number, inputs}) {
         <IconButton
           icon="trash"
           label={`Remove ${inSentence}`}
-          color="quiet"
-          size={19}
+          color="danger"
           onPress={() => templates.removeEntry(entry, inSentence)}
           style={styles.remove}
         />
