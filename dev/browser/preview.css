@@ -122,7 +122,8 @@ textarea {
 
     #panel {
       display: block;
-      flex: 0 1 270px;
+      flex: 0 1 300px;
+      font-size: 13px;
       max-height: 100%;
       overflow-y: auto;
     }
@@ -141,8 +142,17 @@ textarea {
   list-style: none;
 }
 
+#panel li {
+  margin: 6px 0;
+}
+
 #panel button {
-  margin: 2px 0;
-  padding: 6px 10px;
+  padding: 5px 12px;
+  border: 0;
+  border-radius: 8px;
+  background: light-dark(#fff, #212b33);
+  color: light-dark(#0f766e, #5eead4);
   font: inherit;
+  font-weight: 600;
+  cursor: pointer;
 }
