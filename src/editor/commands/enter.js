@@ -5,7 +5,7 @@ import {nodes, withAttrs} from '../../formats/document/schema';
 import {childValue} from '../../formats/xml/query';
 import {tag} from '../../formats/xml/write_xml';
 import {fileOf} from '../plugins/opened_file';
-import {caretNear, clearSelection} from '../transforms/delete_around';
+import {caretNear, makeRoom} from '../transforms/delete_around';
 import {blockBeside} from '../transforms/positions';
 import {command} from './edit_command';
 import {shiftItem} from './lists';
@@ -52,7 +52,7 @@ function openParagraphAt(tr, pos) {
 
 function enter(tr, styles) {
   const runProps = runPropsOf(typingMarks(tr));
-  const {$from} = clearSelection(tr).selection;
+  const {$from} = makeRoom(tr).selection;
   const paragraph = $from.parent;
   const offset =
     $from.parentOffset - (isSectionBreak($from.nodeBefore) ? 1 : 0);

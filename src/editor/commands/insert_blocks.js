@@ -6,7 +6,7 @@ import {
 } from '../../formats/document/build';
 import {isMarker} from '../../formats/document/chips';
 import {withAttrs} from '../../formats/document/schema';
-import {caretNear, clearSelection} from '../transforms/delete_around';
+import {caretNear, makeRoom} from '../transforms/delete_around';
 import {blockBeside} from '../transforms/positions';
 import {typeText, typingMarks} from './typing';
 
@@ -19,7 +19,7 @@ const lookOf = ({attrs: {props, newList}}) => ({props, newList});
  * text before the caret and the last into the text after it, unless they are to stand `apart`.
  */
 export function insertBlocks(tr, newBlocks, {apart = false} = {}) {
-  const {$from} = clearSelection(tr).selection;
+  const {$from} = makeRoom(tr).selection;
   const paragraph = $from.parent;
   const before = paragraph.content.cut(0, $from.parentOffset);
   const after = paragraph.content.cut($from.parentOffset);
@@ -76,7 +76,7 @@ export function insertLines(tr, text) {
     return typeText(tr, text);
   }
   const markSet = typingMarks(tr);
-  const paragraph = clearSelection(tr).selection.$from.parent;
+  const paragraph = makeRoom(tr).selection.$from.parent;
   return insertBlocks(
     tr,
     lines.map(line => freshCopy(paragraph, buildText(line, markSet))),

@@ -8,7 +8,7 @@ import {
 import {marks} from '../../formats/document/schema';
 import {changeProps, withoutRevisions} from '../../formats/docx/props';
 import {runChanges} from '../../formats/docx/run_format';
-import {clearSelection} from '../transforms/delete_around';
+import {makeRoom} from '../transforms/delete_around';
 import {isPlaceholder} from '../transforms/placeholders';
 import {selectedText} from '../transforms/positions';
 
@@ -59,7 +59,7 @@ export function typingMarks(state) {
 /** Puts inline nodes in place of the selection. `build` gets the marks for typed text. */
 export function insertInline(tr, build) {
   const content = build(typingMarks(tr));
-  return clearSelection(tr).insert(tr.selection.from, content).scrollIntoView();
+  return makeRoom(tr).insert(tr.selection.from, content).scrollIntoView();
 }
 
 export const typeText = (tr, text) =>

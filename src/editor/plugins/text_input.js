@@ -5,7 +5,7 @@ import {command} from '../commands/edit_command';
 import {splitParagraph} from '../commands/enter';
 import {insertLines} from '../commands/insert_blocks';
 import {typeText, typingMarks} from '../commands/typing';
-import {clearSelection} from '../transforms/delete_around';
+import {makeRoom} from '../transforms/delete_around';
 
 function handleTextInput(view, from, to, text, asTyped) {
   const {tr, selection, storedMarks} = view.state;
@@ -30,7 +30,7 @@ function handleTextInput(view, from, to, text, asTyped) {
 
 /** A composition must begin where there is nothing left to replace, or it would be cut short. */
 function compositionstart({state, dispatch}) {
-  const tr = clearSelection(state.tr);
+  const tr = makeRoom(state.tr);
   if (tr.selectionSet) {
     dispatch(tr.setStoredMarks(typingMarks(state)));
   }

@@ -153,3 +153,11 @@ export const clearSelection = tr =>
   tr.selection.empty && !isPlaceholder(tr.selection.$from.parent)
     ? tr
     : deleteAround(tr, tr.selection.from, tr.selection.to);
+
+/** The same before an insertion, which spares a picture: the tap that raises the keyboard may select one. */
+export const makeRoom = tr =>
+  clearSelection(
+    tr.selection.node
+      ? tr.setSelection(caretNear(tr.doc, tr.selection.to))
+      : tr,
+  );

@@ -1,6 +1,13 @@
+import {NodeSelection} from 'prosemirror-state';
 import {p, r, sdt, tbl, tc, tr} from '../../support/docx';
 import {edit} from '../../support/editing';
-import {listed, numberedLines, NUMBERING} from '../../support/samples';
+import {
+  listed,
+  numberedLines,
+  NUMBERING,
+  picture,
+  WITH_IMAGE,
+} from '../../support/samples';
 
 test('hidden text outlives the deletion of what is around it', async () => {
   const hidden = r('unseen', '<w:vanish/>');
@@ -55,4 +62,13 @@ test('a control at the end of a cell keeps a paragraph', async () => {
   expect(await editing.select('Name', 'Value').delete().savedBody()).toBe(
     table(p() + sdt(p())),
   );
+});
+
+test('text typed while a picture is selected goes after it', async () => {
+  const editing = await edit(p(picture()), WITH_IMAGE);
+  const {doc, tr: selecting} = editing.state;
+  editing.dispatch(selecting.setSelection(NodeSelection.create(doc, 2)));
+  expect(
+    editing.type('Fig.').paragraphs[0].children.map(node => node.type.name),
+  ).toEqual(['picture', 'text']);
 });
