@@ -22,6 +22,10 @@ const SAMPLE = {
 // Chinese and Japanese have no spaces, so each of their characters counts as a word.
 const WORD = /[\u3040-\u9fff]|(?:(?![\u3040-\u9fff])[\p{L}\p{N}])+/gu;
 
+// Text that a tracked change has moved away, and runs that are hidden.
+const UNPRINTED =
+  /<w:moveFrom [^>]*[^/]>.*?<\/w:moveFrom>|<w:vanish\/>(?:(?!<\/w:pPr>).)*?<\/w:r>/gs;
+
 function countWords(text) {
   const counts = new Map();
   for (const [word] of text
@@ -45,9 +49,9 @@ const pageCountOf = text => text.split('\f').length - 1;
 /** LibreOffice's text also has tracked deletions and its own field results, which the file's has not. */
 async function wordsOf({name, file}) {
   const xml = Object.values(await partsOf(fs.readFileSync(file))).join('');
-  const pieces = xml.matchAll(
-    /<w:t(?: [^>]*)?>([^<]*)|<\/w:p>|<w:(?:tab|br|noBreakHyphen)\b/g,
-  );
+  const pieces = xml
+    .replace(UNPRINTED, '')
+    .matchAll(/<w:t(?: [^>]*)?>([^<]*)|<\/w:p>|<w:(?:tab|br|noBreakHyphen)\b/g);
   const own = countWords(Array.from(pieces, ([, text = ' ']) => text).join(''));
   return Array.from(countWords(referenceText(name)), ([word, count]) => ({
     word,
