@@ -100,9 +100,11 @@
 }
 
 .word table {
-  --grid: calc(
-    min(var(--width) * var(--stretch), var(--widest) - var(--indent)) *
-      var(--pt)
+  --own: calc(var(--width) * var(--pt));
+  /* Narrower paper squeezes only a table that would not fit. */
+  --grid: min(
+    max(var(--own) * var(--stretch), min(var(--own), 100%)),
+    (var(--widest) - var(--indent)) * var(--pt)
   );
   --fitted: var(--grid);
 
