@@ -6,6 +6,7 @@ import {
   p,
   partsOf,
   r,
+  sdt,
   tbl,
   tc,
   tr,
@@ -67,6 +68,16 @@ test('composed words keep their formatting, and leave a chip beside them alone',
       p(PAGE + r('th end')) +
       p(r('Fix the') + bookmark('')),
   );
+});
+
+test('a composed word replaces a placeholder, wherever in it the caret was put', async () => {
+  const rest = p('A paragraph that is longer than the placeholder');
+  const phone = await openBody(
+    sdt(p('Your name'), '<w:showingPlcHdr/>') + rest,
+  );
+  await phone.select('Your', 'end');
+  await compose(phone, 'word');
+  expect(await bodyOf(await phone.save())).toBe(sdt(p('word')) + rest);
 });
 
 test('the caret sits on either side of a chip alone in a cell, and Backspace keeps both chip and focus', async () => {
@@ -218,6 +229,7 @@ test('the toolbar’s sheets colour text, link it and reshape a table', async ()
   await phone.tap('Text colour');
   await phone.tap('Red');
   await phone.document.locator('.run').waitFor();
+  await phone.document.locator(':scope:focus').waitFor();
   await phone.select('site');
   await phone.tap('Link');
   await phone.control('Address', 'textbox').fill('example.com');

@@ -5,7 +5,8 @@ import {command} from '../commands/edit_command';
 import {splitParagraph} from '../commands/enter';
 import {insertLines} from '../commands/insert_blocks';
 import {typeText, typingMarks} from '../commands/typing';
-import {makeRoom} from '../transforms/delete_around';
+import {clearSelection} from '../transforms/delete_around';
+import {pastPlaceholder} from '../transforms/placeholders';
 
 function handleTextInput(view, from, to, text, asTyped) {
   const {tr, selection, storedMarks} = view.state;
@@ -28,12 +29,29 @@ function handleTextInput(view, from, to, text, asTyped) {
   return true;
 }
 
-/** A composition must begin where there is nothing left to replace, or it would be cut short. */
+/**
+ * A composition must begin where there is nothing left to replace, or it would be cut short.
+ * Chrome also cuts it short if the selection's start moves, so it goes before a picture.
+ */
 function compositionstart({state, dispatch}) {
-  const tr = makeRoom(state.tr);
-  if (tr.selectionSet) {
+  const {tr, selection} = state;
+  if (selection.node) {
+    tr.setSelection(new TextSelection(selection.$from));
+  }
+  if (clearSelection(tr).selectionSet) {
     dispatch(tr.setStoredMarks(typingMarks(state)));
   }
+}
+
+/** For the same reason, a tap in a placeholder goes to its start. Arrow keys, which scroll, pass through. */
+function toPlaceholderStart([first], _before, state) {
+  const {$from, to, empty} = state.selection;
+  const start = pastPlaceholder($from, -1);
+  return first.selectionSet && !first.scrolledIntoView && start < $from.pos
+    ? state.tr.setSelection(
+        TextSelection.create(state.doc, start, empty ? start : to),
+      )
+    : null;
 }
 
 /** Typing as a phone's keyboard does it: by composition and input events, often with no key. */
@@ -85,6 +103,7 @@ export function textInput({file}) {
   };
 
   return new Plugin({
+    appendTransaction: toPlaceholderStart,
     props: {
       handleTextInput,
       handleDOMEvents: {

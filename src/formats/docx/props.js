@@ -1,6 +1,7 @@
 import memoize from 'lodash-es/memoize';
 import {parseXml} from '../xml/parse_xml';
 import {insertion, removal, splice} from '../xml/splice';
+import {elementXml} from '../xml/write_xml';
 import {successorOf} from './schema_order';
 
 // Props are strings of XML: cheap to compare, store and share, and whole by construction.
@@ -37,14 +38,12 @@ export const changeProps = (parentName, props, changes) =>
 
 const REVISIONS = /^w:(ins|del|move(From|To)|cell(Ins|Del|Merge)|\w+Change)$/;
 
-const revisionsIn = elements =>
-  elements.flatMap(element =>
-    REVISIONS.test(element.name) ? [element] : revisionsIn(element.children),
-  );
+const unrevised = elements =>
+  elements
+    .filter(({name}) => !REVISIONS.test(name))
+    .map(element => ({...element, children: unrevised(element.children)}));
 
 /** Props for new content, which must not pass for part of somebody's tracked change. */
-export const withoutRevisions = props =>
-  splice(
-    OPEN + props,
-    revisionsIn(elementsOf(props)).map(({start, end}) => removal(start, end)),
-  ).slice(OPEN.length);
+export const withoutRevisions = memoize(props =>
+  unrevised(elementsOf(props)).map(elementXml).join(''),
+);
