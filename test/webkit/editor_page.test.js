@@ -25,6 +25,8 @@ test('in WebKit, a long file scrolls, takes edits, zooms and saves', async () =>
         p(r('Page ') + PAGE + r(' of nine')),
     ),
   );
+  // The page learns its width, and so its height, on its first frame.
+  await webKit.run(settled);
   await webKit.run(() => scrollTo(0, document.body.scrollHeight));
   await webKit.run(settled);
   expect(
