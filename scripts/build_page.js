@@ -57,7 +57,8 @@ function buildEditor(minify) {
   // Inside a script, "<!--" can keep an HTML parser from seeing where the script ends.
   const html = pageHtml(script.replaceAll('<!--', '<\\x21--'), css);
   const build = sha256(html, 'hex').slice(0, 16);
-  writeGenerated('editor_page.json', {build, html});
+  writeGenerated('editor_page.json', {html});
+  writeGenerated('editor_build.json', {build});
   return sources;
 }
 

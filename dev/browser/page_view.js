@@ -1,17 +1,19 @@
-import once from 'lodash-es/once';
 import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
+import pageJsonUrl from '../../generated/editor_page.json?url';
 
 // What the phone's WebView provides. It comes before the page's policy, which would bar it.
 const HOST_SCRIPT =
   '<script>ReactNativeWebView = {postMessage: message => parent.postMessage(message, "*")}</script>';
 
-const urlOf = once(html =>
-  URL.createObjectURL(
-    new Blob([html.replace('<head>', `<head>${HOST_SCRIPT}`)], {
-      type: 'text/html',
-    }),
-  ),
-);
+async function fetchPage() {
+  const {html} = await (await fetch(pageJsonUrl)).json();
+  return new Blob([html.replace('<head>', `<head>${HOST_SCRIPT}`)], {
+    type: 'text/html',
+  });
+}
+
+// A phone has the page from its install. As a Blob it is there offline, and out of the heap.
+const PAGE_URL = URL.createObjectURL(await fetchPage());
 
 const FRAME_STYLE = {flex: 1, minHeight: 0, width: '100%', border: 0};
 
@@ -58,7 +60,7 @@ function forwardTouches({target: frame}) {
   }
 }
 
-export function PageView({ref, html, onMessage, onTerminate}) {
+export function PageView({ref, onMessage, onTerminate}) {
   const frame = useRef(null);
 
   useImperativeHandle(ref, () => ({
@@ -88,7 +90,7 @@ export function PageView({ref, html, onMessage, onTerminate}) {
       ref={frame}
       title="Document"
       onLoad={forwardTouches}
-      src={urlOf(html)}
+      src={PAGE_URL}
       style={FRAME_STYLE}
     />
   );

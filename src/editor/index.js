@@ -15,4 +15,5 @@ const app = connectToApp(createCalls(session));
 document.currentScript.remove();
 session.emit('ready');
 // A page that was started for a waiting file has better things to do.
-setTimeout(() => session.transfers.lastHandle === 0 && warmUp(), IDLE_MS);
+const isIdle = () => session.transfers.lastHandle === 0;
+setTimeout(() => isIdle() && warmUp(isIdle), IDLE_MS);

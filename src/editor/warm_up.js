@@ -1,6 +1,8 @@
 import JSZip from 'jszip';
+import times from 'lodash-es/times';
 import {openDocx} from '../formats/docx/open_docx';
 import {TRANSITIONAL} from '../formats/xml/namespaces';
+import {toggleList} from './commands/lists';
 import {typeText} from './commands/typing';
 import {Session} from './session';
 
@@ -20,6 +22,8 @@ const sample = () =>
     )
     .generateAsync({type: 'uint8array', compression: 'DEFLATE'});
 
+const KEYSTROKES = 30;
+
 const USUAL_FONTS = [
   '1em Carlito',
   'bold 1em Carlito',
@@ -28,12 +32,17 @@ const USUAL_FONTS = [
 ];
 
 /** Opens, edits and saves a sample out of sight, so that the first real file finds the code compiled. */
-export async function warmUp() {
+export async function warmUp(isIdle) {
   USUAL_FONTS.forEach(font => document.fonts.load(font));
   const file = await openDocx(await sample());
+  if (!isIdle()) {
+    return;
+  }
   const rehearsal = new Session(() => {});
   rehearsal.show(file);
-  const {doc} = typeText(rehearsal.view.state.tr, ' ');
+  const {view} = rehearsal;
+  toggleList('bullet')(view.state, view.dispatch);
+  times(KEYSTROKES, () => view.dispatch(typeText(view.state.tr, ' ')));
   rehearsal.draw(null);
-  await file.save(doc);
+  await file.save(view.state.doc);
 }

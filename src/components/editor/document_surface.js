@@ -2,7 +2,6 @@ import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useRef} from 'react';
 import {AppState, StyleSheet, View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
-import editorPage from '../../../generated/editor_page.json';
 import {useDevice, useStore} from '../../stores/context';
 import {themedStyles, useTheme} from '../../theme';
 import Loading from '../feedback/loading';
@@ -46,7 +45,6 @@ export default observer(function DocumentSurface() {
       <PageView
         key={page.restarts}
         ref={view}
-        html={editorPage.html}
         onMessage={page.receive}
         onTerminate={page.restart}
         style={styles.surface}

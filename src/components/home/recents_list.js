@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context';
 import {COLUMN, SPACE} from '../../theme';
@@ -16,15 +17,17 @@ const renderRecent = ({item}) => <RecentCell recent={item} />;
 
 export default observer(function RecentsList({header}) {
   const {recents, is_loaded} = useStore();
-  const rows = recents.documents.slice(
-    0,
-    useIsFocused() ? undefined : ROWS_WHILE_COVERED,
-  );
+  const shown = useRef({rows: []});
+  // While covered it ignores changes, so that it takes no time from the file that is opening.
+  shown.current = useIsFocused()
+    ? {rows: recents.documents.slice(), order: recents.reorders}
+    : {...shown.current, rows: shown.current.rows.slice(0, ROWS_WHILE_COVERED)};
+  const {rows, order} = shown.current;
   return (
     <View style={styles.column}>
       <FlashList
         // A list only repositions its rows, which a screen reader would read in the old order.
-        key={recents.reorders}
+        key={order}
         data={rows}
         renderItem={renderRecent}
         keyExtractor={recent => recent.id}

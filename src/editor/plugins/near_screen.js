@@ -135,7 +135,12 @@ function followScreen(view) {
   for (const event of ['scroll', 'resize']) {
     window.addEventListener(event, schedule, {signal: listening.signal});
   }
-  schedule();
+  // The first screen is painted before any more is drawn.
+  frame = requestAnimationFrame(() => {
+    frame = null;
+    measureRoom(view);
+    schedule();
+  });
   return {
     update: schedule,
     destroy() {

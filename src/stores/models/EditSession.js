@@ -1,5 +1,5 @@
 import {types} from 'mobx-state-tree';
-import editorPage from '../../../generated/editor_page.json';
+import {build} from '../../../generated/editor_build.json';
 import {createAppender} from '../../utils/appender';
 import {nameForFormat} from '../../utils/file_names';
 import {newId} from '../../utils/ids';
@@ -10,7 +10,7 @@ import {store} from '../store';
 
 const ORIGINAL = 'original';
 
-const newJournal = () => ({file: `steps-${newId()}`, build: editorPage.build});
+const newJournal = () => ({file: `steps-${newId()}`, build});
 
 const unedited = file => ({file, edits: 0, isCurrent: true});
 
@@ -55,7 +55,7 @@ export default store('EditSession', {
       return Boolean(self.format);
     },
     get can_replay() {
-      return self.undoStack.build === editorPage.build;
+      return self.undoStack.build === build;
     },
     /** The `{name, mimeType}` under which it goes to other apps. */
     get outward() {
