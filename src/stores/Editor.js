@@ -1,7 +1,7 @@
 import {when} from 'mobx';
 import {createQueue} from '../utils/queue';
-import {showInPage} from './show_in_page';
 import {store} from './store';
+import {showInPage} from './tasks/show_in_page';
 import {askAboutUnsavedWork} from './tasks/unsaved_work';
 
 /** Which document is open, and what the page last said of it. Documents are EditSessions. */

@@ -1,7 +1,7 @@
 import mitt from 'mitt';
 import {when} from 'mobx';
+import {eachChunk} from '../utils/chunks';
 import {createRpc} from '../utils/rpc';
-import {eachChunk} from './chunks';
 import {store} from './store';
 
 /** The app's end of the bridge to the editor page. */

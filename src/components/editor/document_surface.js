@@ -1,10 +1,10 @@
 import {observer} from 'mobx-react';
 import {useEffect, useLayoutEffect, useRef} from 'react';
-import {AppState, StyleSheet, View} from 'react-native';
+import {AppState, View} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 import {useDevice, useStore} from '../../stores/context';
 import {themedStyles, useTheme} from '../../theme';
-import Loading from '../feedback/loading';
+import OpeningCover from './opening_cover';
 
 /** The WebView that shows the document, connected to the Page store while it is mounted. */
 export default observer(function DocumentSurface() {
@@ -49,12 +49,7 @@ export default observer(function DocumentSurface() {
         onTerminate={page.restart}
         style={styles.surface}
       />
-      {(editor.is_loading || !page.is_ready) && (
-        <Loading
-          message="Opening…"
-          style={[StyleSheet.absoluteFill, styles.surface]}
-        />
-      )}
+      {(editor.is_loading || !page.is_ready) && <OpeningCover />}
     </View>
   );
 });

@@ -1,9 +1,10 @@
-import {anchorAt, applyZoom} from '../view/zoom';
+import {anchorAt, applyZoom, previewZoom} from '../view/zoom';
 
 const NEAR_THE_TOP = {x: 24, y: 24};
 
 export function appearanceCalls(session) {
   let pinched = null;
+  let wanted = 1;
   return {
     setTheme({dark, colors}) {
       const root = document.documentElement;
@@ -13,18 +14,27 @@ export function appearanceCalls(session) {
       }
     },
 
-    /** Holds the text at a point in place through zooms, or lets go of it. */
+    /** Holds the text at a point in place through a pinch, or lets go of it. */
     holdAt(point) {
-      pinched = point && session.view && anchorAt(session.view, point);
+      const {view} = session;
+      if (pinched) {
+        applyZoom(view, wanted, pinched);
+      }
+      pinched = point && view && anchorAt(view, point);
     },
 
     setZoom(zoom) {
       const {view} = session;
-      applyZoom(
-        view,
-        zoom,
-        pinched ?? (view && window.scrollY > 0 && anchorAt(view, NEAR_THE_TOP)),
-      );
+      wanted = zoom;
+      if (pinched) {
+        previewZoom(view, zoom, pinched);
+      } else {
+        applyZoom(
+          view,
+          zoom,
+          view && window.scrollY > 0 && anchorAt(view, NEAR_THE_TOP),
+        );
+      }
     },
   };
 }

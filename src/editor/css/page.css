@@ -11,6 +11,8 @@ html {
   --on-fill: var(--off);
   --auto: var(--text);
 
+  /* The height of 1,000 characters, each of about 82 square points, in --room points of width. */
+  font-size: calc(82000 / var(--room, 246) * var(--pt));
   background: var(--ground);
   color: var(--text);
   overflow-anchor: none;
@@ -28,6 +30,7 @@ html.dark {
 
 body {
   margin: 0;
+  font-size: 16px;
 }
 
 .ProseMirror {
@@ -37,6 +40,7 @@ body {
   box-sizing: border-box;
   min-height: 100vh;
   padding: 16px var(--gutter) 64px;
+  transform-origin: 0 0;
   outline: none;
   caret-color: var(--accent);
   font-family: Tinos, serif;
@@ -52,16 +56,4 @@ body {
 
 .group {
   display: flow-root;
-}
-
-/* A character covers about 0.68 of its size squared, and a block ends with a short line. */
-.far {
-  height: calc(
-    var(--blocks) * 18 * var(--pt) + var(--characters) * 82 / var(--room, 246) *
-      var(--pt)
-  );
-}
-
-.probe {
-  position: fixed;
 }

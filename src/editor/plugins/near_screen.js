@@ -81,17 +81,19 @@ const rangeOf = (first, last) => ({
   to: last.pos + (last.dom.firstChild ? last.node.nodeSize : 1),
 });
 
-/** Draws what is within a screen of the screen, and keeps what the user sees where it is. */
+/**
+ * Once the screen nears the edge of what is drawn, draws a screen's worth on either side of
+ * it, and keeps what the user sees where it is.
+ */
 export function drawNearScreen(view) {
   const height = window.innerHeight;
-  const drawn = key.getState(view.state);
-  const {from, to} = rangeOf(
-    boxAtHeight(view, -height),
-    boxAtHeight(view, 2 * height),
-  );
-  if (height === 0 || (from === drawn.from && to === drawn.to)) {
+  const within = margin =>
+    rangeOf(boxAtHeight(view, -margin), boxAtHeight(view, height + margin));
+  const [drawn, needed] = [key.getState(view.state), within(height / 2)];
+  if (height === 0 || (drawn.from <= needed.from && needed.to <= drawn.to)) {
     return;
   }
+  const {from, to} = within(1.25 * height);
   // Not every WebView anchors the scroll position when a box takes its real height.
   const onScreen = [boxAtHeight(view, 0), boxAtHeight(view, height)];
   const anchor = onScreen.find(box => box.dom.firstChild) ?? onScreen[0];
@@ -110,14 +112,18 @@ export function drawNearScreen(view) {
   }
 }
 
-/** Tells the layout how many points of text fit across the screen. */
-export function measureRoom(view) {
-  const zoom = document.documentElement.style.getPropertyValue('--zoom') || 1;
+export const currentZoom = () =>
+  document.documentElement.style.getPropertyValue('--zoom') || 1;
+
+/** Sets the zoom, and tells the layout how many points of text then fit across the screen. */
+export function fitToScreen(view, zoom = currentZoom()) {
+  const {style} = document.documentElement;
   const room =
-    Math.floor(view.dom.firstChild.clientWidth / PIXELS_PER_POINT / zoom) ||
+    Math.floor(view?.dom.firstChild.clientWidth / PIXELS_PER_POINT / zoom) ||
     ROOM_ON_A_PHONE;
-  if (room !== key.getState(view.state).room) {
-    view.dom.style.setProperty('--room', room);
+  style.setProperty('--zoom', zoom);
+  style.setProperty('--room', room);
+  if (view && room !== key.getState(view.state).room) {
     view.dispatch(view.state.tr.setMeta(key, {room}));
   }
 }
@@ -127,7 +133,10 @@ function followScreen(view) {
   const schedule = () => {
     frame ??= requestAnimationFrame(() => {
       frame = null;
-      measureRoom(view);
+      // A pinch is fitted when it ends.
+      if (!view.dom.style.transform) {
+        fitToScreen(view);
+      }
       drawNearScreen(view);
     });
   };
@@ -135,12 +144,7 @@ function followScreen(view) {
   for (const event of ['scroll', 'resize']) {
     window.addEventListener(event, schedule, {signal: listening.signal});
   }
-  // The first screen is painted before any more is drawn.
-  frame = requestAnimationFrame(() => {
-    frame = null;
-    measureRoom(view);
-    schedule();
-  });
+  schedule();
   return {
     update: schedule,
     destroy() {
@@ -156,7 +160,11 @@ export function nearScreen({styles}) {
   return new Plugin({
     key,
     state: {
-      init: () => ({from: 0, to: SIZE_OF_SCREEN, room: ROOM_ON_A_PHONE}),
+      init: (_, {doc}) => ({
+        from: 0,
+        to: Math.min(doc.firstChild.nodeSize, 2 * SIZE_OF_SCREEN),
+        room: ROOM_ON_A_PHONE,
+      }),
       apply: (tr, {from, to, room}) => ({
         from: tr.mapping.map(from, -1),
         // A long paste must not be drawn whole before the screen is looked at again.

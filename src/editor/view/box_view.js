@@ -1,12 +1,16 @@
-/** How each node's real height compared with its estimate, when it was last drawn. */
-const corrections = new WeakMap();
+/** Each node's height in rem, when it was last drawn. */
+const heights = new WeakMap();
 
-const sizeOf = (node, scale) =>
-  `--blocks:${node.childCount * scale};--characters:${node.nodeSize * scale}`;
+// A block's short last line and its spacing take about as much room as this many characters.
+const BLOCK_CHARACTERS = 50;
+
+/** In thousands of characters. The height of that many is the page's rem: see page.css. */
+const estimateOf = node =>
+  (node.nodeSize + BLOCK_CHARACTERS * node.childCount) / 1000;
 
 /**
  * A group or a table row is drawn only while it has a decoration. Otherwise it is an empty
- * box, whose height the style sheet estimates from its counts at any zoom and width.
+ * box of about its height, at any zoom and width.
  */
 export class BoxView {
   constructor(tagName, node, decorations) {
@@ -23,25 +27,17 @@ export class BoxView {
       return false;
     }
     if (!this.contentDOM && node !== this.node) {
-      this.dom.style.cssText = sizeOf(node, corrections.get(node) ?? 1);
+      this.dom.style.height = `${heights.get(node) ?? estimateOf(node)}rem`;
     }
     this.node = node;
     return true;
   }
 }
 
-const heightOf = element => element.getBoundingClientRect().height;
-
 /** Remembers the heights of drawn `{node, dom}`s, so that their boxes will take the same room. */
 export function rememberHeights(drawn) {
-  const probes = drawn.map(({node}) => {
-    const probe = document.createElement('div');
-    probe.className = 'far probe';
-    probe.style.cssText = sizeOf(node, 1);
-    return document.body.appendChild(probe);
-  });
-  drawn.forEach(({node, dom}, index) =>
-    corrections.set(node, heightOf(dom) / heightOf(probes[index]) || 1),
-  );
-  probes.forEach(probe => probe.remove());
+  const rem = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  for (const {node, dom} of drawn) {
+    heights.set(node, dom.offsetHeight / rem || estimateOf(node));
+  }
 }

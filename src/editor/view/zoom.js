@@ -1,4 +1,4 @@
-import {drawNearScreen, measureRoom} from '../plugins/near_screen';
+import {currentZoom, drawNearScreen, fitToScreen} from '../plugins/near_screen';
 import {rectAt} from './reveal';
 
 /** Notes which text is at a point on the screen, and how far down its line the point is. */
@@ -9,15 +9,30 @@ export function anchorAt(view, {x, y}) {
   return {pos, share, y: top + share * (bottom - top)};
 }
 
+function keepInPlace(view, anchor) {
+  const {top, bottom} = rectAt(view, anchor.pos);
+  window.scrollBy(0, top + anchor.share * (bottom - top) - anchor.y);
+  drawNearScreen(view);
+}
+
 /** Sets the size of all text, and scrolls so that the anchor's text stays where it was. */
 export function applyZoom(view, zoom, anchor) {
-  document.documentElement.style.setProperty('--zoom', zoom);
-  if (view) {
-    measureRoom(view);
-  }
+  Object.assign(view?.dom.style ?? {}, {width: '', transform: ''});
+  fitToScreen(view, zoom);
   if (anchor) {
-    const {top, bottom} = rectAt(view, anchor.pos);
-    window.scrollBy(0, top + anchor.share * (bottom - top) - anchor.y);
-    drawNearScreen(view);
+    keepInPlace(view, anchor);
   }
+}
+
+/**
+ * Shows a zoom while a pinch lasts, as a narrower page scaled up. Lines break just as they
+ * will, but the browser need not style and shape the text again at every step.
+ */
+export function previewZoom(view, zoom, anchor) {
+  const scale = zoom / currentZoom();
+  Object.assign(view.dom.style, {
+    width: `${100 / scale}%`,
+    transform: `scale(${scale})`,
+  });
+  keepInPlace(view, anchor);
 }

@@ -1,7 +1,7 @@
 import {types} from 'mobx-state-tree';
+import {isStartOf} from '../../utils/chunks';
 import {newId} from '../../utils/ids';
 import {createQueue} from '../../utils/queue';
-import {isStartOf} from '../chunks';
 import {stored} from '../persist';
 import {store} from '../store';
 

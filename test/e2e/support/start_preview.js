@@ -18,9 +18,13 @@ module.exports = async () => {
     NO_COLOR: '1',
   };
   execFileSync(process.execPath, [VITE, 'build'], {env});
-  const server = spawn(process.execPath, [VITE, 'preview', '--port', '0'], {
-    env,
-  });
+  const server = spawn(
+    process.execPath,
+    [VITE, 'preview', '--port', '0', '--bypass-lock'],
+    {
+      env,
+    },
+  );
   globalThis.previewServer = server;
   process.env.DECKLE_PREVIEW_URL = await new Promise((resolve, reject) => {
     server.on('exit', code =>

@@ -1,4 +1,4 @@
-const CHUNK_BYTES = 3 * 256 * 1024;
+const CHUNK_BYTES = 3 * 512 * 1024;
 const CHUNKS_AT_ONCE = 6;
 
 /** The `[position, length]` of each chunk of a file. */
