@@ -20,6 +20,7 @@ const inBrowser = {
 };
 
 module.exports = {
+  maxWorkers: 3,
   testTimeout: 60000,
   projects: [
     project('unit', {

@@ -16,6 +16,8 @@ function launchChromium() {
   return chromium.launch({
     executablePath,
     args: [
+      // Each new window would otherwise load two pages for its address bar.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],

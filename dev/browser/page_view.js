@@ -1,4 +1,4 @@
-import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
+import {useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
 import pageJsonUrl from '../../generated/editor_page.json?url';
 
 // What the phone's WebView provides. It comes before the page's policy, which would bar it.
@@ -13,7 +13,7 @@ async function fetchPage() {
 }
 
 // A phone has the page from its install. As a Blob it is there offline, and out of the heap.
-const PAGE_URL = URL.createObjectURL(await fetchPage());
+const pageUrl = fetchPage().then(URL.createObjectURL);
 
 const FRAME_STYLE = {flex: 1, minHeight: 0, width: '100%', border: 0};
 
@@ -62,6 +62,10 @@ function forwardTouches({target: frame}) {
 
 export function PageView({ref, onMessage, onTerminate}) {
   const frame = useRef(null);
+  const [src, setSrc] = useState();
+  useLayoutEffect(() => {
+    pageUrl.then(setSrc);
+  }, []);
 
   useImperativeHandle(ref, () => ({
     // A browser lets keys overtake posted messages, so text typed right after Bold would miss it.
@@ -90,7 +94,7 @@ export function PageView({ref, onMessage, onTerminate}) {
       ref={frame}
       title="Document"
       onLoad={forwardTouches}
-      src={PAGE_URL}
+      src={src}
       style={FRAME_STYLE}
     />
   );

@@ -4,6 +4,7 @@ export const PHONE = {
   viewport: {width: 390, height: 844},
   isMobile: true,
   hasTouch: true,
+  reducedMotion: 'reduce',
   locale: 'en-GB',
 };
 
