@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import {launchChromium} from '../../scripts/chromium';
 import {settled, textOffScreen} from '../e2e/support/geometry';
 import {Phone, PHONE} from '../e2e/support/phone';
-import {filesThatOpen, referenceText} from './support/corpus';
+import {filesThatOpen, referenceText, sampleOf} from './support/corpus';
 
 const SCREEN = {width: 320, height: 300};
 const SCREENS_AT_OTHER_ZOOMS = process.env.THOROUGH ? Infinity : 1;
@@ -60,7 +60,7 @@ async function readThrough(zoom, mostScreens) {
   return seen;
 }
 
-test.each(filesThatOpen('docx'))(
+test.each(sampleOf(filesThatOpen('docx'), 4))(
   '$name opens, and no text lies outside the screen',
   async ({name, file}) => {
     await phone.open(fs.readFileSync(file), name);

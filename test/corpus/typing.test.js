@@ -9,6 +9,7 @@ import {
   compare,
   filesThatOpen,
   readInLibreOffice,
+  sampleOf,
   writeScratch,
 } from './support/corpus';
 
@@ -35,12 +36,9 @@ test.each(FILES)(
 );
 
 describe('after random edits', () => {
-  const sample = FILES.filter(
-    (_, index) => process.env.THOROUGH || index % 8 === 0,
-  );
   const saved = [];
 
-  test.each(sample)(
+  test.each(sampleOf(FILES, 8))(
     '$name keeps its structure and reopens as the same document',
     async ({name, file}) => {
       const editing = await editFile(fs.readFileSync(file));

@@ -28,6 +28,10 @@ export function corpusFiles(kind) {
 export const filesThatOpen = kind =>
   corpusFiles(kind).filter(({outcome}) => outcome === 'opens');
 
+/** Every nth file, for a check that is slow. THOROUGH takes them all. */
+export const sampleOf = (files, nth) =>
+  files.filter((_, index) => process.env.THOROUGH || index % nth === 0);
+
 /** LibreOffice's text of a corpus file. */
 export const referenceText = name =>
   fs.readFileSync(path.join(DECKLE_CORPUS, 'text', `${name}.txt`), 'utf8');
