@@ -1,7 +1,7 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import {startApp} from '../e2e/support/start_app';
 import {docx, p} from '../support/docx';
+import {corpusFiles} from './support/corpus';
 
 const CAUSES = {
   encrypted: /protected by a password/,
@@ -9,21 +9,14 @@ const CAUSES = {
   'other-format': /not a Word document/,
 };
 
-const read = (...names) =>
-  fs.readFileSync(path.join(process.env.DECKLE_CORPUS, ...names));
-
 test('every .docx that should not open names its cause, and the app goes on', async () => {
-  const refused = String(read('index.tsv'))
-    .split('\n')
-    .map(line => line.split('\t'))
-    .map(columns => ({name: columns[0], cause: CAUSES[columns[8]]}))
-    .filter(({name, cause}) => name.endsWith('.docx') && cause);
+  const refused = corpusFiles('docx').filter(({outcome}) => CAUSES[outcome]);
   expect(refused.length).toBeGreaterThan(0);
   const phone = await startApp();
-  for (const {name, cause} of refused) {
-    await phone.pick(read('docx', name), name);
+  for (const {name, file, outcome} of refused) {
+    await phone.pick(fs.readFileSync(file), name);
     const banner = phone.page.getByRole('alert').filter({hasText: name});
-    expect(await banner.innerText()).toMatch(cause);
+    expect(await banner.innerText()).toMatch(CAUSES[outcome]);
   }
   await phone.open(await docx(p('Still works')));
   expect(await phone.paragraphs()).toEqual(['Still works']);

@@ -7,7 +7,7 @@ const failure = (code, message = code) =>
   Object.assign(new Error(message), {code});
 
 /** All that outlives the app. Give one to a second device to restart. */
-export const memoryDisk = () => ({
+const memoryDisk = () => ({
   /** The app's private files: Buffers by path. */
   files: new Map(),
   folders: new Set(['/data', '/cache']),

@@ -7,7 +7,7 @@ import {withRunProps} from './runs';
 import {marks, nodes, schema} from './schema';
 
 // Random, so that ids made after a recovery cannot meet those made before it.
-export const freshParagraphId = customAlphabet('abcdefghijkmnqrstuvwxyz', 8);
+const freshParagraphId = customAlphabet('abcdefghijkmnqrstuvwxyz', 8);
 
 /** The attributes that make a copy of a paragraph a paragraph of its own. */
 export const freshIdentity = () => ({

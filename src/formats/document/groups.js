@@ -22,7 +22,7 @@ export function dealBlocks(blocks) {
 
 export const isOvergrown = group => group.childCount > 2 * BLOCKS_IN_GROUP;
 
-export const groupsOf = blocks =>
+const groupsOf = blocks =>
   dealBlocks(blocks).map(content => nodes.group.create(null, content));
 
 export const documentOf = blocks => nodes.doc.create(null, groupsOf(blocks));

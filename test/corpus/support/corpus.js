@@ -4,8 +4,9 @@ import os from 'node:os';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
+import {partsOf} from '../../support/docx';
 
-const {DECKLE_CORPUS, DECKLE_COMPARE} = process.env;
+const {DECKLE_CORPUS, DECKLE_COMPARE, DECKLE_SCHEMAS} = process.env;
 
 const run = promisify(execFile);
 
@@ -70,4 +71,22 @@ export async function readInLibreOffice(files) {
   return files
     .map(file => path.join(scratch, `${path.parse(file).name}.txt`))
     .map(text => (fs.existsSync(text) ? fs.readFileSync(text, 'utf8') : null));
+}
+
+/** What the ECMA-376 schemas find wrong with the parts of some .docx files, if anything. */
+export async function schemaFaults(documents) {
+  const parts = (await Promise.all(documents.map(partsOf)))
+    .flatMap(Object.entries)
+    .filter(([name]) => /^word\/\w+\.xml$/.test(name))
+    .map(([, xml], index) => writeScratch(`part-${index}.xml`, xml));
+  return run('xmllint', [
+    '--nonet',
+    '--noout',
+    '--schema',
+    path.join(DECKLE_SCHEMAS, 'wml.xsd'),
+    ...parts,
+  ]).then(
+    () => '',
+    ({stderr, message}) => stderr || message,
+  );
 }

@@ -36,7 +36,7 @@ export const SIDES = ['top', 'left', 'bottom', 'right'];
 
 const CHILD_ORDER = ['ilvl', 'numId', ...SIDES];
 
-export function propertyXml(name, property) {
+function propertyXml(name, property) {
   const attributes = {};
   const children = [];
   for (const [key, value] of Object.entries(property)) {
