@@ -14,7 +14,7 @@ async function typedInto(text) {
   return phone;
 }
 
-test('a file shared in opens in the Editor, and Recents has it after a restart', async () => {
+test('acceptance check 1: a file shared in opens in the Editor, and Recents has it after a restart', async () => {
   const phone = await startApp();
   await shareIn(
     phone.page.getByText('No documents yet'),
