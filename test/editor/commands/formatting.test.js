@@ -144,3 +144,11 @@ test('an italic character style is upright in an italic paragraph style', async 
     isItalic(styled('Quote'), `${emphasis}<w:i/>`),
   ]).toEqual([true, false, true]);
 });
+
+test('history has no limit, so any number of edits can be undone', async () => {
+  const editing = await edit(p('Text'));
+  for (let count = 0; count < 300; count++) {
+    editing.run('lineBreak');
+  }
+  expect(await editing.undoAll().save()).toBe(editing.file.bytes);
+});
