@@ -112,6 +112,31 @@ test('a paragraph, a cell and a merge that run over pages lose no word, and head
   }
 });
 
+test('autofit columns widen to their longest word, and lines take whole rows of a grid', async () => {
+  const table = (word, props) => tbl([tr([word, 'a b'])], {width: 1000, props});
+  const large = text => p(r(text, '<w:sz w:val="32"/>'));
+  const body = [
+    table('Responsibilities'),
+    table('Accountabilities', '<w:tblLayout w:type="fixed"/>'),
+    table('w'.repeat(200)),
+    tbl([tr(['Outer', tc(tbl([tr(['Inner', 'Last'])], {width: 9000}) + p())])]),
+    large('Upper'),
+    large('Lower'),
+    section('<w:docGrid w:type="lines" w:linePitch="300"/>'),
+  ];
+
+  const {
+    pages: [page],
+  } = await printed(docx(body.join('')));
+
+  expect(page.text).toContain('Responsibilities');
+  expect(page.text).toMatch(/Acc\w+\n\w+ties/);
+  expect(Math.max(...page.pieces.map(({right}) => right))).toBeLessThan(
+    LEFT + 200,
+  );
+  expectNear(page.find('Lower').baseline - page.find('Upper').baseline, 30);
+});
+
 test('a footnote starts under its mark and runs on if it must, and endnotes come last', async () => {
   const mark = (kind, id) => `<w:r><w:${kind}Reference w:id="${id}"/></w:r>`;
   const note = (kind, id, text) =>

@@ -33,6 +33,9 @@ function join(element, piece) {
     element.normalize();
   } else if (element.matches('table')) {
     joinRows(element.tBodies, piece.tBodies);
+    if (piece.hasAttribute('data-unfitted')) {
+      element.toggleAttribute('data-unfitted', true);
+    }
   } else {
     [...piece.children].forEach(block => addBlock(element, block));
   }

@@ -9,6 +9,7 @@ import {css} from '../layout/css';
 import {html, voidHtml} from '../layout/html';
 import {TableLayout} from '../layout/table_layout';
 import {child, childrenNamed, isOn} from '../xml/query';
+import {flag} from './data_attributes';
 import {breakHtml} from './paragraph_pieces';
 import {rowPieces} from './row_pieces';
 
@@ -36,8 +37,8 @@ function headingOf(rows) {
 }
 
 /** Before Word 2013, a table's indent was that of its text and not of its edge. */
-const indentsText = settings =>
-  !childrenNamed(child(settings, 'w:compat'), 'w:compatSetting').some(
+const indentsText = compat =>
+  !childrenNamed(compat, 'w:compatSetting').some(
     ({attrs}) =>
       attrs['w:name'] === 'compatibilityMode' && attrs['w:val'] >= WORD_2013,
   );
@@ -56,6 +57,9 @@ function tableAttributes({attributes, properties, widths}, isOutdented) {
     ...attributes,
     ...(floatsTo === 'center' && {'data-align': 'center'}),
     ...(floatsTo === 'right' && {'data-align': 'end'}),
+    'data-unfitted': flag(
+      properties['w:tblLayout']?.attrs['w:type'] !== 'fixed',
+    ),
     style: css({
       '--width': sum(widths),
       '--share': share > 0 && `${share}%`,
@@ -95,10 +99,11 @@ export function* tablePieces(renderer, table, {labels, isInTable}) {
       {},
       heading.flatMap(row => [...rowPieces(renderer, row, labels)]).join(''),
     );
-  const attributes = tableAttributes(
-    layout,
-    !isInTable && indentsText(renderer.part.settings),
-  );
+  const compat = child(renderer.part.settings, 'w:compat');
+  const attributes = {
+    ...tableAttributes(layout, !isInTable && indentsText(compat)),
+    'data-off-grid': flag(!isOn(child(compat, 'w:adjustLineHeightInTable'))),
+  };
   let waiting = '';
   let size = 0;
 

@@ -1,16 +1,24 @@
 .word :is(.paragraph, .run) {
+  --single: calc(var(--size) * var(--leading));
+  /* On a page with a grid, a line takes whole rows of it. Older WebViews have no `round()`. */
+  --rows: calc(
+    1 + clamp(0, (var(--single) - var(--pitch, 0)) * 1000, 1) +
+      clamp(0, (var(--single) - 2 * var(--pitch, 0)) * 1000, 1)
+  );
+
   color: var(--ink, var(--auto));
   font-size: calc(var(--size) * var(--script, 1) * var(--pt));
   line-height: calc(
     max(
-        max(var(--size) * var(--leading), var(--pitch, 0)) * var(--lines),
+        max(var(--single), var(--pitch, 0)) * var(--lines),
+        var(--rows) * var(--pitch, 0) * min(var(--lines), 1),
         var(--least-line)
       ) *
       var(--pt)
   );
 }
 
-.word :is(td, .anchor, [data-off-grid]) {
+.word :is(.anchor, [data-off-grid]) {
   --pitch: 0;
 }
 
@@ -113,6 +121,10 @@
   table-layout: fixed;
 }
 
+.word td > table {
+  --grid: min(var(--own), 100% - var(--indent) * var(--pt));
+}
+
 /* Word's grid is the share with the cells' margins. Other producers' may be anything. */
 .word table[style*='--share'] {
   --fitted: clamp(var(--share), var(--grid), var(--share) + 12 * var(--pt));
@@ -127,6 +139,17 @@
 
 .word table[data-align='end'] {
   margin-inline-start: auto;
+}
+
+/* While a table is measured, its text is as narrow as it can be with no word broken. */
+.narrowest > * > tr > td > :is(.paragraph, .exact) {
+  width: min-content;
+  /* Columns are rounded to whole pixels. */
+  padding-inline-end: 2px;
+}
+
+.narrowest :is(.tab, .clearing) {
+  width: 0 !important;
 }
 
 .word tr:not([data-continues]) {
