@@ -1,4 +1,4 @@
-/** The bundled fonts, each with the names that it stands in for and its single line spacing. */
+/** For fonts of these `names`: the bundled one that is nearest in width, and their line spacing. */
 const FONTS = [
   {
     family: 'Cousine',
@@ -6,6 +6,7 @@ const FONTS = [
     leading: 1.133,
     names: /courier|consolas|mono\b|menlo|monaco|console|code/i,
   },
+  {family: 'Arimo', generic: 'sans-serif', leading: 1.221, names: /^aptos$/i},
   {
     family: 'Carlito',
     generic: 'sans-serif',
@@ -18,12 +19,13 @@ const FONTS = [
     leading: 1.172,
     names: /cambria|caladea|georgia|constantia|bookman/i,
   },
+  {family: 'Caladea', generic: 'serif', leading: 1.349, names: /palatino/i},
   {
     family: 'Tinos',
     generic: 'serif',
     leading: 1.15,
     names:
-      /times|tinos|roman|garamond|antiqua|palatino|baskerville|schoolbook|minion|mincho|simsun|^(?!.*sans).*serif/i,
+      /times|tinos|roman|garamond|antiqua|baskerville|schoolbook|minion|mincho|simsun|^(?!.*sans).*serif/i,
   },
   {family: 'Arimo', generic: 'sans-serif', leading: 1.15, names: /^/},
 ];
