@@ -26,6 +26,13 @@ test('fields, controls and insertions print as their text', async () => {
   ]);
 });
 
+test('a button field prints as its label', async () => {
+  const instruction =
+    '<w:r><w:instrText> MACROBUTTON NoMacro [Your name] </w:instrText></w:r>';
+  const body = p(fieldMark('begin') + instruction + fieldMark('end'));
+  expect((await firstSection(docx(body))).texts).toEqual(['[Your name]']);
+});
+
 test('what is deleted or hidden does not print', async () => {
   const deleted = '<w:del><w:r><w:delText>old price</w:delText></w:r></w:del>';
   const body = [

@@ -12,6 +12,10 @@ function formValue(settings) {
   return valueOf(childrenNamed(list, 'w:listEntry')[index]);
 }
 
+/** Nor has a button, such as a template's "Click here and type": its instruction ends with its label. */
+export const buttonLabel = instruction =>
+  /^\s*(?:MACRO|GOTO)BUTTON\s+\S+\s(.*)/i.exec(instruction)?.[1].trim();
+
 /** Keeps track of the complex fields that are open, at each w:fldChar. */
 export function followField(element, {fields, fieldChip}) {
   const type = element.attrs['w:fldCharType'];

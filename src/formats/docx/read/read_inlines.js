@@ -3,6 +3,7 @@ import {isMarker} from '../../document/chips';
 import {marks, nodes, schema} from '../../document/schema';
 import {child, descendants} from '../../xml/query';
 import {asShown, rangeOf} from './context';
+import {buttonLabel} from './read_field';
 import {readRun} from './read_run';
 
 const tagsOf = (element, {source}) => {
@@ -124,8 +125,9 @@ export function readInlines(elements, around, context) {
       do {
         shown.push(...readInline(elements[index++], Mark.none, inside));
       } while (context.fields.length > 0 && index < elements.length);
-      if (field.formValue && shown.every(isMarker)) {
-        shown.push(schema.text(field.formValue));
+      const ownText = field.formValue ?? buttonLabel(field.instruction);
+      if (ownText && shown.every(isMarker)) {
+        shown.push(schema.text(ownText));
       }
       const {end} = elements[index - 1];
       const detail = field.instruction.trim();
