@@ -6,9 +6,14 @@ import {toggleList} from './commands/lists';
 import {typeText} from './commands/typing';
 import {Session} from './session';
 
-const PARAGRAPH =
-  '<w:p><w:pPr><w:pStyle w:val="Heading1"/></w:pPr><w:r><w:rPr><w:rFonts w:ascii="Calibri"/><w:color w:val="0F766E"/></w:rPr><w:t xml:space="preserve"> </w:t></w:r></w:p>';
-const TABLE = `<w:tbl><w:tr><w:tc>${PARAGRAPH}</w:tc></w:tr></w:tbl>`;
+// Text that does not repeat, so that compressing it is real work.
+const word = () => Math.random().toString(8).slice(2, 8);
+
+const paragraph = () =>
+  `<w:p><w:pPr><w:pStyle w:val="Heading1"/></w:pPr><w:r><w:rPr><w:rFonts w:ascii="Calibri"/><w:color w:val="0F766E"/></w:rPr><w:t xml:space="preserve">${times(30, word).join(' ')}</w:t></w:r></w:p>`;
+
+const section = () =>
+  `${times(4, paragraph).join('')}<w:tbl><w:tr><w:tc>${paragraph()}</w:tc></w:tr></w:tbl>`;
 
 const sample = () =>
   new JSZip()
@@ -18,7 +23,7 @@ const sample = () =>
     )
     .file(
       'main.xml',
-      `<w:document xmlns:w="${TRANSITIONAL.w}"><w:body>${(PARAGRAPH.repeat(20) + TABLE).repeat(10)}</w:body></w:document>`,
+      `<w:document xmlns:w="${TRANSITIONAL.w}"><w:body>${times(40, section).join('')}</w:body></w:document>`,
     )
     .generateAsync({type: 'uint8array', compression: 'DEFLATE'});
 

@@ -11,9 +11,12 @@ function host() {
   const waiting = new Map();
   window.ReactNativeWebView = {
     postMessage(message) {
-      const {i: id, r: result, e: error} = JSON.parse(message);
+      const [json, longAnswer] = message.split('\n');
+      const {i: id, r: answer, e: error} = JSON.parse(json);
       waiting.get(id)?.(
-        error ? Promise.reject(new Error(error.message)) : result,
+        error
+          ? Promise.reject(new Error(error.message))
+          : (longAnswer ?? answer),
       );
     },
   };
