@@ -1,4 +1,5 @@
 import JSZip from 'jszip';
+import isEqual from 'lodash-es/isEqual';
 import {FileError} from '../file_error';
 import {MAX_PART_MB, MAX_PARTS, MAX_UNPACKED_MB, MB} from '../limits';
 import {decodeXml, encodeXml} from '../xml/encoding';
@@ -74,18 +75,11 @@ export async function openZip(bytes) {
   };
 }
 
-function isSame(bytes, others) {
-  let index = 0;
-  while (index < bytes.length && bytes[index] === others[index]) {
-    index++;
-  }
-  return index === bytes.length && index === others.length;
-}
-
 async function checkHolds(zipped, parts) {
   const {entryNamed} = await load(zipped);
   for (const [name, meant] of parts) {
-    if (!isSame(await unpack(entryNamed(name)), meant)) {
+    const found = await unpack(entryNamed(name));
+    if (!isEqual(typeof meant === 'string' ? decodeXml(found) : found, meant)) {
       throw new Error(`${name} did not unzip to what was written.`);
     }
   }
@@ -102,17 +96,16 @@ export async function rezip(bytes, parts) {
     const method = entry._data.compression?.magic ?? STORED;
     entry.options.compression = method === STORED ? 'STORE' : 'DEFLATE';
   });
-  const written = new Map();
   for (const [name, content] of parts) {
     const isText = typeof content === 'string';
-    written.set(name, isText ? encodeXml(content) : content);
-    zip.file(entryNamed(name)?.name ?? name, written.get(name), {
+    const data = isText ? encodeXml(content) : content;
+    zip.file(entryNamed(name)?.name ?? name, data, {
       createFolders: false,
       compression: isText ? 'DEFLATE' : 'STORE',
       compressionOptions: {level: 1},
     });
   }
   const zipped = await zip.generateAsync({type: 'uint8array'});
-  await checkHolds(zipped, written);
+  await checkHolds(zipped, parts);
   return zipped;
 }
