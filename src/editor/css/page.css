@@ -57,3 +57,8 @@ body {
 .group {
   display: flow-root;
 }
+
+/* With a size of its own, a box need not be laid out again when the page's width changes. */
+.far:not(:first-child) {
+  width: 1px;
+}

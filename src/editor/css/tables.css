@@ -25,6 +25,7 @@ table[data-align='end'] {
 }
 
 .gridded.long > tbody,
+.gridded.long > tbody > .far,
 .stacked > tbody,
 .stacked > tbody > tr,
 .stacked > tbody > tr > td {

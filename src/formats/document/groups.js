@@ -1,7 +1,7 @@
 import {nodes} from './schema';
 
 const BLOCKS_IN_GROUP = 64;
-const SIZE_OF_GROUP = 5000;
+const SIZE_OF_GROUP = 7000;
 export const SIZE_OF_SCREEN = 2400;
 
 /** Deals blocks into lists that are each cheap to draw. */
