@@ -2,6 +2,7 @@ import sum from 'lodash-es/sum';
 import {withAttrs} from '../../formats/document/schema';
 import {readProps} from '../../formats/docx/props';
 import {
+  columnCount,
   gridCount,
   MOST_CELLS,
   slotAt,
@@ -27,10 +28,7 @@ function recounted(node, name, step, usual = 0) {
 const respanned = (cell, step) => recounted(cell, 'w:gridSpan', step, 1);
 
 function gridOf(table) {
-  const columns = table.children.reduce(
-    (most, row) => Math.max(most, slotsOf(row).at(-1).to),
-    table.attrs.grid.length,
-  );
+  const columns = Math.max(columnCount(table), table.attrs.grid.length);
   return Array.from(
     {length: columns},
     (_, index) => table.attrs.grid[index] || USUAL_COLUMN,

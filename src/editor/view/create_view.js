@@ -29,7 +29,6 @@ const BROWSER_EDITS = new DOMParser(schema, [{tag: 'p', node: 'paragraph'}]);
 
 export function createView(session, state) {
   const {file} = session;
-  window.scrollTo(0, 0);
   return new EditorView(document.body, {
     state,
     ...viewsFor(file),

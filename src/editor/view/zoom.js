@@ -25,7 +25,7 @@ export function applyZoom(view, zoom, anchor) {
 }
 
 /**
- * Shows a zoom while a pinch lasts, as a narrower page scaled up. Lines break just as they
+ * Shows a zoom while a pinch lasts, as a narrower page scaled up. Lines break much as they
  * will, but the browser need not style and shape the text again at every step.
  */
 export function previewZoom(view, zoom, anchor) {

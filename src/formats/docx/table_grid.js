@@ -25,6 +25,13 @@ export function slotsOf(row) {
   });
 }
 
+/** How many grid columns a table's cells reach across. */
+export const columnCount = table =>
+  table.children.reduce(
+    (most, row) => Math.max(most, slotsOf(row).at(-1).to),
+    0,
+  );
+
 /** The slot of a row, if there is such a row, that covers a grid column. */
 export const slotAt = (row, column) =>
   row && slotsOf(row).find(({from, to}) => from <= column && column < to);

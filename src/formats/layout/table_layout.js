@@ -1,7 +1,12 @@
 import memoize from 'lodash-es/memoize';
 import {readProps} from '../docx/props';
 import {cascade, layersOf} from '../docx/styles/cascade';
-import {continuesMerge, rowSpan, slotsOf} from '../docx/table_grid';
+import {
+  columnCount,
+  continuesMerge,
+  rowSpan,
+  slotsOf,
+} from '../docx/table_grid';
 import {pointsOf, TWIPS_PER_POINT} from '../docx/units';
 import {childrenNamed, isOn, valueOf} from '../xml/query';
 import {border, sideOf, SIDES} from './borders';
@@ -22,10 +27,7 @@ const INNER_LINES = {
 
 /** Each grid column's width in points. Some producers leave the grid out, or make it up. */
 function columnWidths(table) {
-  const count = table.children.reduce(
-    (most, row) => Math.max(most, slotsOf(row).at(-1).to),
-    0,
-  );
+  const count = columnCount(table);
   const given = table.attrs.grid
     .slice(0, count)
     .map(width => width / TWIPS_PER_POINT);
